@@ -1,0 +1,103 @@
+import { groupBy, memoizeByReference } from './collections';
+
+export interface Row {
+  id: string;
+}
+
+/** The unit of storage: one shard is one stored value. */
+export type Shard<T> = readonly T[];
+export type Partition<T> = readonly Shard<T>[];
+
+/**
+ * An immutable set of rows, by partition key (the month, for logs). An update copies only the
+ * shards it touches, so reference equality tells storage what to write and caches what to keep.
+ */
+export type Table<T> = Readonly<Record<string, Partition<T>>>;
+
+/** The largest valid record serializes to about 7 KB, so a full shard stays below 1 MB. */
+export const SHARD_CAPACITY = 100;
+
+const EMPTY_PARTITION: Partition<never> = [];
+
+export function getPartition<T>(table: Table<T>, partitionKey: string): Partition<T> {
+  return table[partitionKey] ?? EMPTY_PARTITION;
+}
+
+/** Partitions in descending key order, which for logs is newest month first. */
+export function listPartitionsDescending<T>(table: Table<T>): Partition<T>[] {
+  return Object.keys(table)
+    .sort()
+    .reverse()
+    .map((partitionKey) => getPartition(table, partitionKey));
+}
+
+export const listPartitionRows = memoizeByReference(<T>(partition: Partition<T>): readonly T[] =>
+  ([] as T[]).concat(...partition),
+);
+
+export const listRows = memoizeByReference(<T>(table: Table<T>): readonly T[] =>
+  Object.values(table).flat(2),
+);
+
+/** Rebuilt whenever `table` changes, so use `findRow` for logs and plans. */
+export const indexRowsById = memoizeByReference(
+  <T extends Row>(table: Table<T>): ReadonlyMap<string, T> =>
+    new Map(listRows(table).map((row) => [row.id, row])),
+);
+
+export function findRow<T extends Row>(table: Table<T>, id: string | undefined): T | undefined {
+  return id === undefined ? undefined : findRows(table, new Set([id])).get(id);
+}
+
+export function findRows<T extends Row>(table: Table<T>, ids: ReadonlySet<string>): Map<string, T> {
+  const found = new Map<string, T>();
+  for (const partition of listPartitionsDescending(table)) {
+    if (found.size === ids.size) break;
+    for (const shard of partition) {
+      for (const row of shard) {
+        if (ids.has(row.id)) found.set(row.id, row);
+      }
+    }
+  }
+  return found;
+}
+
+function removeFromPartition<T extends Row>(partition: Partition<T>, rows: T[]): Partition<T> {
+  const removed = new Set(rows);
+  return partition.map((shard) => {
+    const remaining = shard.filter((row) => !removed.has(row));
+    return remaining.length === shard.length ? shard : remaining;
+  });
+}
+
+function addToPartition<T>(partition: Partition<T>, rows: T[]): Partition<T> {
+  const shards = [...partition];
+  const remaining = [...rows];
+  for (let index = 0; remaining.length > 0; index++) {
+    const shard = shards[index] ?? [];
+    const freeCapacity = SHARD_CAPACITY - shard.length;
+    if (freeCapacity > 0) shards[index] = [...shard, ...remaining.splice(0, freeCapacity)];
+  }
+  return shards;
+}
+
+/** Row order is unspecified afterwards. If `upserts` repeats an id, the last row wins. */
+export function updateTable<T extends Row>(
+  table: Table<T>,
+  upserts: readonly T[],
+  removedIds: readonly string[],
+  getPartitionKey: (row: T) => string,
+): Table<T> {
+  const upsertsById = new Map(upserts.map((row) => [row.id, row]));
+  const previousRows = findRows(table, new Set([...upsertsById.keys(), ...removedIds]));
+  if (previousRows.size === 0 && upsertsById.size === 0) return table;
+
+  const updated = { ...table };
+  for (const [key, rows] of groupBy(previousRows.values(), getPartitionKey)) {
+    updated[key] = removeFromPartition(getPartition(updated, key), rows);
+  }
+  for (const [key, rows] of groupBy(upsertsById.values(), getPartitionKey)) {
+    updated[key] = addToPartition(getPartition(updated, key), rows);
+  }
+  return updated;
+}

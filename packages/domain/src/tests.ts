@@ -1,0 +1,115 @@
+import type { Draft, Test, TestResult } from '@tsumoru/schema';
+import type { Change } from './change';
+import { compareText, groupBy, memoizeByReference, sumBy } from './collections';
+import type { Tables } from './data';
+import { normalizeText } from './input';
+import { listRows, type Table } from './table';
+
+type TestTables = Pick<Tables, 'tests' | 'results'>;
+
+const sortTests = memoizeByReference((tests: Table<Test>) =>
+  [...listRows(tests)].sort(
+    (left, right) => compareText(left.date, right.date) || left.createdAt - right.createdAt,
+  ),
+);
+
+const groupResultsByTest = memoizeByReference((results: Table<TestResult>) =>
+  groupBy(listRows(results), (result) => result.testId),
+);
+
+/** Oldest first. */
+export function listTests(data: Pick<Tables, 'tests'>): readonly Test[] {
+  return sortTests(data.tests);
+}
+
+export function listTestResults(data: Pick<Tables, 'results'>, testId: string): TestResult[] {
+  return groupResultsByTest(data.results).get(testId) ?? [];
+}
+
+export interface SubjectResult {
+  test: Test;
+  result: TestResult;
+}
+
+/** Oldest first. */
+export function listSubjectResults(data: TestTables, subjectId: string): SubjectResult[] {
+  return listTests(data).flatMap((test) =>
+    listTestResults(data, test.id)
+      .filter((result) => result.subjectId === subjectId)
+      .map((result) => ({ test, result })),
+  );
+}
+
+/** Removes binary floating-point error from sums and differences of decimal scores. */
+export function roundScore(score: number): number {
+  return Math.round(score * 1e6) / 1e6;
+}
+
+export function getPercentage(score: number, maxScore: number): number {
+  return roundScore((score * 100) / maxScore);
+}
+
+export interface TestTotal {
+  score: number;
+  maxScore: number;
+  percentage: number;
+  scoredCount: number;
+  resultCount: number;
+  /** Score minus target. Present only if every scored row has a target. */
+  targetDifference?: number;
+}
+
+/** Covers scored rows only. Returns `undefined` if there are none. */
+export function getTestTotal(results: readonly TestResult[]): TestTotal | undefined {
+  const scored = results.filter((result) => result.score !== undefined);
+  if (scored.length === 0) return undefined;
+  const score = roundScore(sumBy(scored, (result) => result.score ?? 0));
+  const maxScore = roundScore(sumBy(scored, (result) => result.maxScore));
+  const hasAllTargets = scored.every((result) => result.targetScore !== undefined);
+  const target = sumBy(scored, (result) => result.targetScore ?? 0);
+  return {
+    score,
+    maxScore,
+    percentage: getPercentage(score, maxScore),
+    scoredCount: scored.length,
+    resultCount: results.length,
+    targetDifference: hasAllTargets ? roundScore(score - target) : undefined,
+  };
+}
+
+/** Equal for spellings of one organizer that differ in width or case. Empty for no organizer. */
+export function getOrganizerKey(test: Test): string {
+  return normalizeText(test.organizer ?? '');
+}
+
+/** The latest earlier scored test of the same type and organizer. Others are not comparable. */
+export function findPreviousTest(data: TestTables, test: Test): Test | undefined {
+  const tests = listTests(data);
+  return tests
+    .slice(0, tests.indexOf(test))
+    .findLast(
+      (other) =>
+        other.type === test.type &&
+        getOrganizerKey(other) === getOrganizerKey(test) &&
+        getTestTotal(listTestResults(data, other.id)) !== undefined,
+    );
+}
+
+/** Saves `test` with exactly `results`, removing its other results. */
+export function saveTest(
+  data: TestTables,
+  test: Draft<Test>,
+  results: Draft<TestResult>[],
+): Change {
+  const keptIds = new Set(results.map((result) => result.id));
+  const previousIds = listTestResults(data, test.id).map((result) => result.id);
+  return {
+    save: { tests: [test], results },
+    remove: { results: previousIds.filter((id) => !keptIds.has(id)) },
+  };
+}
+
+export function deleteTest(data: TestTables, testId: string): Change {
+  const resultIds = listTestResults(data, testId).map((result) => result.id);
+  return { remove: { tests: [testId], results: resultIds } };
+}
