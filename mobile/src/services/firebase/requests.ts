@@ -1,0 +1,3 @@
+export * from './accountRequests';
+export * from './backupRequests';
+export { checkEntitlement, deleteCloudData } from './callables';

@@ -1,0 +1,33 @@
+import { useState } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { createRequiredContext } from '../lib/createRequiredContext';
+import type { AppStore } from './createAppStore';
+import type { AppState } from './state';
+
+export const [StoreContext, useAppStore] = createRequiredContext<AppStore>('StoreContext');
+
+/** `selector` must return a primitive or a stable reference. */
+export function useAppState<Value>(selector: (state: AppState) => Value): Value {
+  return useStore(useAppStore(), selector);
+}
+
+/** Subscribes to the named fields. The result keeps its identity until one of them changes. */
+export function useStateFields<Key extends keyof AppState>(...keys: Key[]): Pick<AppState, Key> {
+  return useAppState(
+    useShallow(
+      (state) => Object.fromEntries(keys.map((key) => [key, state[key]])) as Pick<AppState, Key>,
+    ),
+  );
+}
+
+export function useToday() {
+  return useAppState((state) => state.today);
+}
+
+/** Computes a value from the state once, at mount. Forms use it for their initial values. */
+export function useInitialState<Value>(select: (state: AppState) => Value): Value {
+  const store = useAppStore();
+  const [value] = useState(() => select(store.getState()));
+  return value;
+}

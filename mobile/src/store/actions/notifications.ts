@@ -1,0 +1,20 @@
+import type { NotificationPermission, NotificationService } from '../../services/notifications';
+import type { AppStore } from '../createAppStore';
+
+export async function refreshNotificationAccess(
+  store: AppStore,
+  notifications: NotificationService,
+): Promise<NotificationPermission> {
+  const notificationAccess = await notifications.getAccess();
+  store.setSession({ notificationAccess });
+  return notificationAccess.permission;
+}
+
+/** Resolves to whether permission is granted. The system prompts only the first time. */
+export async function requestNotificationPermission(
+  store: AppStore,
+  notifications: NotificationService,
+): Promise<boolean> {
+  await notifications.requestPermission();
+  return (await refreshNotificationAccess(store, notifications)) === 'granted';
+}

@@ -1,0 +1,87 @@
+import { applyChange } from '@tsumoru/domain/applyChange';
+import type { Change } from '@tsumoru/domain/change';
+import { EMPTY_DATA, type AppData } from '@tsumoru/domain/data';
+import { getLocalDay } from '@tsumoru/domain/days';
+import { getPlusStatus } from '@tsumoru/domain/entitlement';
+import type { ClockReading } from '@tsumoru/domain/timerClock';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Clock, KeyValueStorage } from '../services/types';
+import { loadData } from './persistence/loadData';
+import { createRemoval, diffData } from './persistence/transaction';
+import { createWriteQueue } from './persistence/writeQueue';
+import type { AppState, SessionState } from './state';
+
+export interface AppStore extends Omit<StoreApi<AppState>, 'setState'> {
+  now(): number;
+  /** Returns the reading of the previous call and the current one, for detecting clock jumps. */
+  readClock(): { previous: ClockReading; current: ClockReading };
+  /** Updates `now`, `today` and `plusStatus`. */
+  refreshClock(): void;
+  load(): Promise<void>;
+  /** Applies `change` to the state at once and persists it atomically in the background. */
+  commit(change: Change): void;
+  /** Like `commit`, for merges and wipes. `removedKeys` are deleted in the same transaction. */
+  replaceData(data: AppData, removedKeys?: string[]): void;
+  setSession(session: Partial<SessionState>): void;
+  /** Retries failed writes. Resolves to whether everything committed so far is stored. */
+  flush(): Promise<boolean>;
+}
+
+export function createAppStore(storage: KeyValueStorage, clock: Clock): AppStore {
+  function getTimeDependentState(data: AppData) {
+    const now = clock.now();
+    return { now, today: getLocalDay(now), plusStatus: getPlusStatus(data.plus, now) };
+  }
+
+  const { setState, ...api } = createStore<AppState>(() => ({
+    ...EMPTY_DATA,
+    ...getTimeDependentState(EMPTY_DATA),
+    loadStatus: 'loading',
+    hasWriteFailed: false,
+    quarantineKeys: [],
+    syncStatus: { type: 'idle' },
+  }));
+
+  const writeQueue = createWriteQueue(storage, (isStored) => {
+    const hasWriteFailed = !isStored;
+    if (api.getState().hasWriteFailed !== hasWriteFailed) setState({ hasWriteFailed });
+  });
+
+  let lastReading: ClockReading | undefined;
+
+  function readClock() {
+    const current = { wallMs: clock.now(), monotonicMs: clock.getMonotonicTime() };
+    const previous = lastReading ?? current;
+    lastReading = current;
+    return { previous, current };
+  }
+
+  function replaceData(data: AppData, removedKeys: string[] = []): void {
+    const previous = api.getState();
+    if (previous.loadStatus !== 'ready') {
+      throw new Error(`Cannot write while loadStatus is "${previous.loadStatus}"`);
+    }
+    writeQueue.enqueue([...diffData(previous, data), ...removedKeys.map(createRemoval)]);
+    setState({ ...data, ...getTimeDependentState(data) });
+  }
+
+  async function load(): Promise<void> {
+    setState({ loadStatus: 'loading' });
+    const result = await loadData(storage).catch(() => ({ status: 'readFailed' as const }));
+    if (result.status !== 'ready') return setState({ loadStatus: result.status });
+    const { data, quarantineKeys } = result;
+    setState({ ...data, ...getTimeDependentState(data), quarantineKeys, loadStatus: 'ready' });
+  }
+
+  return {
+    ...api,
+    now: () => clock.now(),
+    readClock,
+    refreshClock: () => setState(getTimeDependentState(api.getState())),
+    load,
+    commit: (change) => replaceData(applyChange(api.getState(), change, clock.now())),
+    replaceData,
+    setSession: (session) => setState(session),
+    flush: () => writeQueue.flush(),
+  };
+}

@@ -1,0 +1,5 @@
+import { v4 as createRandomUuid } from 'uuid';
+
+export function createId(): string {
+  return createRandomUuid();
+}
