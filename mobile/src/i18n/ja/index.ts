@@ -1,0 +1,4 @@
+export * from './common';
+export * from './planning';
+export * from './recording';
+export * from './settings';

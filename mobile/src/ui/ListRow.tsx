@@ -1,0 +1,93 @@
+import { radii, spacing } from '@tsumoru/theme';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { Icon, IconTile, type IconComponent } from './Icon';
+import { Column } from './layout';
+import { useMotionStyle } from './motion';
+import { Text } from './Text';
+import { createThemedStyles, useColors } from './theme';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'> {
+  title: string;
+  subtitle?: string;
+  icon?: IconComponent;
+  leading?: ReactNode;
+  /** Defaults to a chevron. */
+  trailing?: ReactNode;
+  isDestructive?: boolean;
+  isBusy?: boolean;
+}
+
+const CHEVRON = <Icon icon={ChevronRight} size={18} tone="muted" />;
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  leading,
+  trailing = CHEVRON,
+  isDestructive,
+  isBusy,
+  ...props
+}: ListRowProps) {
+  const styles = useStyles();
+  const colors = useColors();
+  return (
+    <Touchable disabled={isBusy} style={styles.row} {...props}>
+      {icon ? <IconTile icon={icon} tone={isDestructive ? 'error' : 'brand'} /> : leading}
+      <Column fill>
+        <Text variant="bodyMedium" tone={isDestructive ? 'error' : 'text'}>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="caption" tone="muted">
+            {subtitle}
+          </Text>
+        )}
+      </Column>
+      {isBusy ? <ActivityIndicator aria-hidden color={colors.brand} /> : trailing}
+    </Touchable>
+  );
+}
+
+export function SwitchRow({ isOn, ...props }: Omit<ListRowProps, 'trailing'> & { isOn: boolean }) {
+  const styles = useStyles();
+  const thumbMotion = useMotionStyle('press');
+  const indicator = (
+    <View style={[styles.track, isOn && styles.activeTrack]}>
+      <Animated.View style={[styles.thumb, isOn && styles.activeThumb, thumbMotion]} />
+    </View>
+  );
+  return (
+    <ListRow
+      role="switch"
+      aria-label={props.title}
+      aria-checked={isOn}
+      trailing={indicator}
+      {...props}
+    />
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 56,
+    paddingVertical: 10,
+  },
+  track: { width: 48, padding: 3, borderRadius: radii.pill, backgroundColor: colors.muted },
+  activeTrack: { backgroundColor: colors.brand },
+  thumb: {
+    width: 22,
+    height: 22,
+    borderRadius: radii.pill,
+    backgroundColor: colors.card,
+    transform: [{ translateX: 0 }],
+  },
+  activeThumb: { transform: [{ translateX: 20 }] },
+}));
