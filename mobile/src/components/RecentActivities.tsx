@@ -1,0 +1,24 @@
+import { getActivityKey, listRecentActivities } from '@tsumoru/domain/logs';
+import { useTranslation } from 'react-i18next';
+import { useStateFields } from '../store/StoreContext';
+import { ListCard, SectionHeader } from '../ui';
+import { ActivityRow } from './ActivityRow';
+
+const ACTIVITY_COUNT = 3;
+
+export function RecentActivities() {
+  const { t } = useTranslation();
+  const activities = listRecentActivities(useStateFields('logs', 'subjects'), ACTIVITY_COUNT);
+  if (activities.length === 0) return null;
+
+  return (
+    <>
+      <SectionHeader title={t('timer.pickUpAgain')} />
+      <ListCard>
+        {activities.map((activity) => (
+          <ActivityRow key={getActivityKey(activity)} activity={activity} hasPlayButton />
+        ))}
+      </ListCard>
+    </>
+  );
+}

@@ -1,0 +1,103 @@
+import { getGoalPace } from '@tsumoru/domain/goalPace';
+import { measureGoal } from '@tsumoru/domain/goals';
+import { findRow } from '@tsumoru/domain/table';
+import { roundScore } from '@tsumoru/domain/tests';
+import type { Goal } from '@tsumoru/schema';
+import { useTranslation } from 'react-i18next';
+import { i18n } from '../i18n';
+import { formatDuration, formatShortDay, formatStandardScore, joinDetails } from '../i18n/format';
+import type { AppState } from '../store/state';
+import { useStateFields } from '../store/StoreContext';
+import type { StatusTone } from '../ui';
+import { formatProgress, formatTextbookTitle } from './textbookText';
+
+const GOAL_STATE_FIELDS = ['logs', 'textbooks', 'tests', 'results', 'subjects', 'today'] as const;
+type GoalState = Pick<AppState, (typeof GOAL_STATE_FIELDS)[number]>;
+
+interface GoalTexts {
+  title: string;
+  progressText: string;
+  /** What it takes from here. */
+  remainingText: string;
+}
+
+interface GoalSummary extends GoalTexts {
+  ratio: number;
+  /** The subject's colour, if the goal has a subject. */
+  color?: string;
+  paceBadge?: { label: string; tone: StatusTone };
+}
+
+function getGoalTexts(
+  state: GoalState,
+  goal: Goal,
+  { value, target }: { value?: number; target: number },
+  requiredPerDay = 0,
+): GoalTexts {
+  const { t } = i18n;
+  const subjectName = findRow(state.subjects, goal.subjectId)?.name;
+  const current = value ?? 0;
+
+  switch (goal.type) {
+    case 'dailyMinutes':
+    case 'weeklyMinutes':
+      return {
+        title: joinDetails(
+          subjectName,
+          t(`goals.title.${goal.type}`, { target: formatDuration(target) }),
+        ),
+        progressText: formatDuration(current),
+        remainingText: joinDetails(
+          t('goals.toGo', { amount: formatDuration(Math.max(0, target - current)) }),
+          requiredPerDay > 0 && t('goals.perDay', { amount: formatDuration(requiredPerDay) }),
+        ),
+      };
+    case 'standardScore':
+      return {
+        title: joinDetails(subjectName, t('goals.title.standardScore', { target })),
+        progressText:
+          value === undefined ? '' : t('goals.latest', { value: formatStandardScore(value) }),
+        remainingText:
+          value === undefined
+            ? t('goals.noResult')
+            : t('goals.toGo', { amount: formatStandardScore(roundScore(target - value)) }),
+      };
+    case 'textbookFinish': {
+      const textbook = findRow(state.textbooks, goal.textbookId);
+      return {
+        title: textbook ? formatTextbookTitle(textbook) : t('goals.type.textbookFinish'),
+        progressText: formatProgress({ current, total: target }),
+        remainingText: t(`units.${textbook?.unit ?? 'page'}.perDay`, {
+          count: requiredPerDay,
+          date: formatShortDay(goal.deadline ?? state.today, state.today),
+        }),
+      };
+    }
+  }
+}
+
+export function summarizeGoal(state: GoalState, goal: Goal): GoalSummary {
+  const measurement = measureGoal(state, goal, state.today);
+  const pace = getGoalPace(state, goal, state.today);
+  const texts = getGoalTexts(state, goal, measurement, pace?.requiredPerDay);
+  const subjectId = goal.subjectId ?? findRow(state.textbooks, goal.textbookId)?.subjectId;
+  return {
+    ...texts,
+    remainingText:
+      goal.status === 'active' ? texts.remainingText : i18n.t(`goals.status.${goal.status}`),
+    ratio: (measurement.value ?? 0) / measurement.target,
+    color: findRow(state.subjects, subjectId)?.color,
+    paceBadge: pace && {
+      label: i18n.t(pace.isOnTrack ? 'goals.onTrack' : 'goals.behind'),
+      tone: pace.isOnTrack ? 'success' : 'warning',
+    },
+  };
+}
+
+export function useGoalSummary(goal: Goal): GoalSummary;
+export function useGoalSummary(goal: Goal | undefined): GoalSummary | undefined;
+export function useGoalSummary(goal: Goal | undefined): GoalSummary | undefined {
+  useTranslation();
+  const state = useStateFields(...GOAL_STATE_FIELDS);
+  return goal && summarizeGoal(state, goal);
+}

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { compareLogsNewestFirst, listDayLogs } from '@tsumoru/domain/totals';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import { useTranslation } from 'react-i18next';
+import { LogRow } from '../../components/LogRow';
+import { RecentActivities } from '../../components/RecentActivities';
+import { useStateFields } from '../../store/StoreContext';
+import { Button, ListCard, ListRow, SectionHeader } from '../../ui';
+
+const MAX_ROW_COUNT = 5;
+
+export function TodayLogs() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { logs, today } = useStateFields('logs', 'today');
+  const todayLogs = [...listDayLogs(logs, today)].sort(compareLogsNewestFirst);
+
+  if (todayLogs.length === 0) {
+    return (
+      <>
+        <ListCard>
+          <ListRow
+            icon={NotebookPen}
+            title={t('home.emptyTitle')}
+            subtitle={t('home.emptyAction')}
+            onPress={() => navigation.navigate('LogForm')}
+          />
+        </ListCard>
+        <RecentActivities />
+      </>
+    );
+  }
+
+  return (
+    <>
+      <SectionHeader title={t('home.loggedToday')} />
+      <ListCard>
+        {todayLogs.slice(0, MAX_ROW_COUNT).map((log) => (
+          <LogRow key={log.id} log={log} hasPlayButton />
+        ))}
+        {todayLogs.length > MAX_ROW_COUNT && (
+          <Button
+            kind="link"
+            label={t('home.showAllLogs', { total: todayLogs.length })}
+            onPress={() => navigation.navigate('History')}
+          />
+        )}
+      </ListCard>
+    </>
+  );
+}
