@@ -76,10 +76,10 @@ export async function uploadBatch(
 ): Promise<void> {
   const batch = writeBatch(firestore);
   for (const version of versions) {
-    batch.set(
-      doc(firestore, 'users', userId, collection, version.id),
-      toDocumentFields(version, epoch),
-    );
+    batch.set(doc(firestore, 'users', userId, collection, version.id), {
+      ...toDocumentFields(version, epoch),
+      syncedAt: serverTimestamp(),
+    });
   }
   await batch.commit();
 }
