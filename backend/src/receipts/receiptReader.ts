@@ -1,5 +1,7 @@
 import type { Receipt } from '@tsumoru/schema';
 
+export type StoreReceipt<Store extends Receipt['store']> = Extract<Receipt, { store: Store }>;
+
 export type PaidEntitlement =
   { plan: 'plusMonthly'; plusExpiresAt: number } | { plan: 'plusLifetime' };
 
@@ -15,9 +17,7 @@ export interface StorePurchase {
  * Resolves to `undefined` if the store reports the receipt as unknown, unpaid or refunded.
  * Rejects if the store gives no usable response, so an outage is never mistaken for a lapse.
  */
-export type ReceiptReader<Store extends Receipt['store'] = Receipt['store']> = (
-  receipt: Extract<Receipt, { store: Store }>,
-) => Promise<StorePurchase | undefined>;
+export type ReceiptReader = (receipt: Receipt) => Promise<StorePurchase | undefined>;
 
 export function getExpiry(entitlement: PaidEntitlement): number {
   return entitlement.plan === 'plusMonthly' ? entitlement.plusExpiresAt : Infinity;
