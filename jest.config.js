@@ -11,5 +11,17 @@ module.exports = {
       setupFiles: ['<rootDir>/test/unit/setUpProperties.ts'],
       transform,
     },
+    {
+      displayName: 'screens',
+      testMatch: ['<rootDir>/mobile/**/*.test.tsx'],
+      preset: '@react-native/jest-preset',
+      resolver: 'react-native-worklets/jest/resolver.js',
+      setupFilesAfterEnv: ['<rootDir>/test/unit/setUpScreens.ts'],
+      transform,
+      // These libraries publish untranspiled code.
+      transformIgnorePatterns: [
+        'node_modules/(?!.*(react-native|@react-navigation|@gorhom|gifted-charts|standard-navigation|uuid))',
+      ],
+    },
   ],
 };

@@ -6,11 +6,18 @@ import { IconButton } from '../ui';
 interface PeriodStepperProps {
   unit: 'week' | 'month' | 'period';
   kind?: 'plain' | 'outlined';
+  hasPrevious?: boolean;
   hasNext?: boolean;
   onStep: (offset: -1 | 1) => void;
 }
 
-export function PeriodStepper({ unit, kind, hasNext = true, onStep }: PeriodStepperProps) {
+export function PeriodStepper({
+  unit,
+  kind,
+  hasPrevious = true,
+  hasNext = true,
+  onStep,
+}: PeriodStepperProps) {
   const { t } = useTranslation();
   return (
     <>
@@ -18,6 +25,7 @@ export function PeriodStepper({ unit, kind, hasNext = true, onStep }: PeriodStep
         kind={kind}
         icon={ChevronLeft}
         label={t(`common.previous.${unit}`)}
+        disabled={!hasPrevious}
         onPress={() => onStep(-1)}
       />
       <IconButton

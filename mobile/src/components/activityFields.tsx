@@ -8,13 +8,10 @@ import { createTextField, optionalSelectionField, subjectField } from '../forms/
 import { FormTextField } from '../forms/FormTextField';
 import type { AppState } from '../store/state';
 import { useStateFields } from '../store/StoreContext';
-import { Chip, ChipScroller, Column } from '../ui';
 import { SubjectField } from './SubjectField';
 import { TextbookField } from './TextbookField';
 
 // The subject, content and textbook fields that the log, plan and timer forms share.
-
-const RECENT_CONTENT_COUNT = 4;
 
 export interface ActivityValues {
   subjectId: string;
@@ -56,43 +53,17 @@ export function ActivityTextbookField({
   return <TextbookField onChange={handleChange} {...props} />;
 }
 
-function RecentContentChips() {
-  const { t } = useTranslation();
-  const { control, setValue } = useFormContext<ActivityValues>();
-  const subjectId = useWatch({ control, name: 'subjectId' });
-  const contents = listRecentContents(
-    useStateFields('logs', 'subjects'),
-    subjectId,
-    RECENT_CONTENT_COUNT,
-  );
-  if (contents.length === 0) return null;
-
-  return (
-    <ChipScroller role="group" label={t('activity.recent')}>
-      {contents.map((content) => (
-        <Chip
-          key={content}
-          role="button"
-          label={content}
-          onPress={() => setValue('content', content, { shouldDirty: true, shouldValidate: true })}
-        />
-      ))}
-    </ChipScroller>
-  );
-}
-
 export function ActivityContentField() {
   const { t } = useTranslation();
   const { control } = useFormContext<ActivityValues>();
+  const subjectId = useWatch({ control, name: 'subjectId' });
   return (
-    <Column gap="sm">
-      <FormTextField
-        control={control}
-        name="content"
-        label={t('activity.content')}
-        placeholder={t('activity.contentPlaceholder')}
-      />
-      <RecentContentChips />
-    </Column>
+    <FormTextField
+      control={control}
+      name="content"
+      label={t('activity.content')}
+      placeholder={t('activity.contentPlaceholder')}
+      suggestions={listRecentContents(useStateFields('logs', 'subjects'), subjectId)}
+    />
   );
 }

@@ -23,6 +23,9 @@ export function createOptionalTextField(maxLength: number) {
 /** The value of a picker, where an empty string means that nothing is selected. */
 export const optionalSelectionField = z.string().transform((value) => value || undefined);
 
+/** A field that the form currently hides, so its text is neither validated nor saved. */
+export const hiddenField = z.string().transform(() => undefined);
+
 export const subjectField = z.string().min(1, { error: () => i18n.t('validation.subject') });
 
 type NumberKind = 'integer' | 'decimal';

@@ -1,4 +1,5 @@
 import { getMonth, getMonthStart, addDays, toLocalDate, type Month } from '@tsumoru/domain/days';
+import { roundPercentage } from '@tsumoru/domain/tests';
 import type { Day } from '@tsumoru/schema';
 import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
@@ -71,7 +72,7 @@ export function formatStandardScore(value: number): string {
 }
 
 export function formatPercentage(value: number): string {
-  return `${Number(value.toFixed(1))}%`;
+  return `${roundPercentage(value)}%`;
 }
 
 /** `+2`, `−16` or `±0`. `formatMagnitude` receives the absolute value. */

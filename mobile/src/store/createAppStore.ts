@@ -40,6 +40,7 @@ export function createAppStore(storage: KeyValueStorage, clock: Clock): AppStore
     hasWriteFailed: false,
     quarantineKeys: [],
     syncStatus: { type: 'idle' },
+    syncRequestCount: 0,
   }));
 
   const writeQueue = createWriteQueue(storage, (isStored) => {

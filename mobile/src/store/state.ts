@@ -1,5 +1,6 @@
 import type { AppData } from '@tsumoru/domain/data';
 import type { PlusStatus } from '@tsumoru/domain/entitlement';
+import { listRows } from '@tsumoru/domain/table';
 import { advanceTimer } from '@tsumoru/domain/timer';
 import type { Day, TimerRun } from '@tsumoru/schema';
 import type { CloudErrorCode } from '../services/cloud';
@@ -10,7 +11,7 @@ export type LoadStatus = 'loading' | 'ready' | 'readFailed' | 'newerFormat';
 export type SyncStatus =
   | { type: 'idle' }
   | { type: 'checking' }
-  | { type: 'downloading'; recordCount: number }
+  | { type: 'restoring'; recordCount: number }
   | { type: 'uploading'; sentCount: number; totalCount: number }
   | { type: 'failed'; errorCode: CloudErrorCode }
   /** The device's records belong to another account or epoch; the student must choose. */
@@ -29,12 +30,33 @@ export interface SessionState {
   notificationAccess?: NotificationAccess;
   accountEmail?: string;
   syncStatus: SyncStatus;
+  /** Incremented to ask for an entitlement check and a full sync. */
+  syncRequestCount: number;
 }
 
 export interface AppState extends AppData, SessionState {}
 
 export function selectIsPlus(state: AppState): boolean {
   return state.plusStatus === 'active';
+}
+
+export function selectHasUnsentChanges({ outbox }: AppState): boolean {
+  return listRows(outbox).length > 0;
+}
+
+export function selectIsBackupPending(state: AppState): boolean {
+  const { userId, link } = state.backup;
+  if (!userId || !selectIsPlus(state)) return false;
+  return link?.stage !== 'synced' || selectHasUnsentChanges(state);
+}
+
+/** The signed-in account's "Delete all data" request that has not reached the server. */
+export function selectPendingDeletion({ backup }: AppState) {
+  return backup.pendingDeletions.find((request) => request.userId === backup.userId);
+}
+
+export function selectHasNewQuarantine({ quarantineKeys, preferences }: AppState): boolean {
+  return quarantineKeys.length > preferences.acknowledgedQuarantineCount;
 }
 
 /** Returns a new object on each call, so components must select a primitive from it. */

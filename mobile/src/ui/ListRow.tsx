@@ -10,7 +10,9 @@ import { Text } from './Text';
 import { createThemedStyles, useColors } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
 
-interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'> {
+interface ListRowProps extends Omit<TouchableProps, 'children' | 'style' | 'onPress'> {
+  /** Without it the row is not a control. */
+  onPress?: () => void;
   title: string;
   subtitle?: string;
   icon?: IconComponent;
@@ -31,12 +33,13 @@ export function ListRow({
   trailing = CHEVRON,
   isDestructive,
   isBusy,
+  onPress,
   ...props
 }: ListRowProps) {
   const styles = useStyles();
   const colors = useColors();
-  return (
-    <Touchable disabled={isBusy} style={styles.row} {...props}>
+  const content = (
+    <>
       {icon ? <IconTile icon={icon} tone={isDestructive ? 'error' : 'brand'} /> : leading}
       <Column fill>
         <Text variant="bodyMedium" tone={isDestructive ? 'error' : 'text'}>
@@ -49,6 +52,18 @@ export function ListRow({
         )}
       </Column>
       {isBusy ? <ActivityIndicator aria-hidden color={colors.brand} /> : trailing}
+    </>
+  );
+
+  if (!onPress)
+    return (
+      <View testID={props.testID} style={styles.row}>
+        {content}
+      </View>
+    );
+  return (
+    <Touchable disabled={isBusy} onPress={onPress} style={styles.row} {...props}>
+      {content}
     </Touchable>
   );
 }

@@ -16,6 +16,8 @@ export interface TextFieldProps
   /** A unit shown inside the frame. */
   suffix?: string;
   isProminent?: boolean;
+  /** Marks the frame on error but leaves showing the message to the caller. */
+  hidesMessage?: boolean;
   /** Controls beside the frame. */
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -49,6 +51,7 @@ export function TextField({
   onChangeText,
   suffix,
   isProminent,
+  hidesMessage,
   leading,
   trailing,
   ...inputProps
@@ -66,7 +69,13 @@ export function TextField({
   }
 
   return (
-    <Field label={label} error={error} warning={warning} hint={hint} fill={fill}>
+    <Field
+      label={label}
+      error={hidesMessage ? undefined : error}
+      warning={warning}
+      hint={hint}
+      fill={fill}
+    >
       <Row>
         {leading}
         <View

@@ -41,7 +41,7 @@ describe('suggestions', () => {
 
   test('recent contents are distinct and newest first', () => {
     const logs = ['A', 'B', '', 'A'].map((content) => buildLog({ content }));
-    expect(listRecentContents(buildData({ logs }), 'math', 5)).toEqual(['A', 'B']);
+    expect(listRecentContents(buildData({ logs }), 'math')).toEqual(['A', 'B']);
   });
 });
 

@@ -68,11 +68,11 @@ export function getDefaultSubjectId(data: LogsAndSubjects): string {
   return listRecentLogs(data)[0]?.subjectId ?? listActiveSubjects(data)[0]?.id ?? '';
 }
 
-export function listRecentContents(data: LogsAndSubjects, subjectId: string, limit: number) {
+export function listRecentContents(data: LogsAndSubjects, subjectId: string): string[] {
   const contents = listRecentLogs(data)
     .filter((log) => log.subjectId === subjectId && log.content !== '')
     .map((log) => log.content);
-  return [...new Set(contents)].slice(0, limit);
+  return [...new Set(contents)];
 }
 
 /** The activity that studies the same thing again, without the link to a plan item. */

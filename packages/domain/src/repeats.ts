@@ -3,7 +3,7 @@ import { createDerivedDeletion, type Change } from './change';
 import { REPEAT_RULES_PARTITION, type Tables } from './data';
 import { addDays, countDaysBetween, getWeekday, getWeekStart, listDays } from './days';
 import { derivePlanItemId, getPlanDetails } from './plans';
-import { findRows, getPartition, listPartitionRows, listRows, type Table } from './table';
+import { findRow, findRows, getPartition, listPartitionRows, listRows, type Table } from './table';
 
 const HORIZON_DAYS = 28;
 
@@ -104,6 +104,35 @@ export function deleteThisAndLater(plans: Table<PlanItem>, rule: PlanItem, item:
   };
 }
 
+/** An existing item keeps its id, done state and linked logs, and becomes the first of the series. */
+export function startSeries(
+  plans: Table<PlanItem>,
+  item: Draft<PlanItem>,
+  weekdays: number[],
+  ruleId: string,
+): Change {
+  const { date, createdAt } = item;
+  const rule = {
+    ...getPlanDetails(item),
+    id: ruleId,
+    date,
+    repeatWeekdays: weekdays,
+    done: false,
+    createdAt,
+  };
+  const isExisting = findRow(plans, item.id) !== undefined;
+  return {
+    save: {
+      plans: isExisting
+        ? [
+            { ...rule, date: addDays(date, 1) },
+            { ...item, ruleId },
+          ]
+        : [rule],
+    },
+  };
+}
+
 export interface SeriesEdit {
   rule: PlanItem;
   /** The opened item before and after editing. */
@@ -124,11 +153,13 @@ export function editThisAndLater(plans: Table<PlanItem>, edit: SeriesEdit, today
   }
 
   const details = getPlanDetails(edited);
-  const editedRule = { ...rule, ...details, date: original.date, repeatWeekdays: weekdays };
-  const isDropped = (item: Draft<PlanItem>) => {
-    const wasMoved = item.id !== derivePlanItemId(rule.id, item.date);
-    return !wasMoved && !item.done && !occursOn(editedRule, item.date);
-  };
+  // An item that is not on its generated day already covers that day, so the rule starts after it.
+  const isOnGeneratedDay = (item: Draft<PlanItem>) =>
+    item.id === derivePlanItemId(rule.id, item.date);
+  const firstDay = isOnGeneratedDay(original) ? original.date : addDays(original.date, 1);
+  const editedRule = { ...rule, ...details, date: firstDay, repeatWeekdays: weekdays };
+  const isDropped = (item: Draft<PlanItem>) =>
+    isOnGeneratedDay(item) && !item.done && !occursOn(editedRule, item.date);
   const items = [edited, ...laterItems.map((item) => ({ ...item, ...details }))];
 
   // Saved as edits, to outrank the markers left when the same weekday was dropped earlier.

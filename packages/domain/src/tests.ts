@@ -1,4 +1,4 @@
-import type { Draft, Test, TestResult } from '@tsumoru/schema';
+import type { Day, Draft, Test, TestResult } from '@tsumoru/schema';
 import type { Change } from './change';
 import { compareText, groupBy, memoizeByReference, sumBy } from './collections';
 import type { Tables } from './data';
@@ -20,6 +20,22 @@ const groupResultsByTest = memoizeByReference((results: Table<TestResult>) =>
 /** Oldest first. */
 export function listTests(data: Pick<Tables, 'tests'>): readonly Test[] {
   return sortTests(data.tests);
+}
+
+export function findLastEditedTest(tests: readonly Test[]): Test | undefined {
+  const latestVersion = Math.max(...tests.map((test) => test.updatedAt));
+  return tests.findLast((test) => test.updatedAt === latestVersion);
+}
+
+export function listRecentOrganizers(data: Pick<Tables, 'tests'>, type: Test['type']): string[] {
+  const tests = listTests(data).filter((test) => test.type === type);
+  return [...new Set(tests.reverse().flatMap((test) => test.organizer ?? []))];
+}
+
+/** The Japanese school year (年度) starts on April 1. */
+export function getSchoolYear(day: Day): number {
+  const year = Number(day.slice(0, 4));
+  return day >= `${year}-04-01` ? year : year - 1;
 }
 
 export function listTestResults(data: Pick<Tables, 'results'>, testId: string): TestResult[] {
@@ -47,6 +63,16 @@ export function roundScore(score: number): number {
 
 export function getPercentage(score: number, maxScore: number): number {
   return roundScore((score * 100) / maxScore);
+}
+
+/** Rounds to the one decimal place that screens show. */
+export function roundPercentage(percentage: number): number {
+  return Math.round(percentage * 10) / 10;
+}
+
+/** `targetScore` in points. On a row with only a standard score it is a target standard score. */
+export function getRawTarget({ score, standardScore, targetScore }: TestResult) {
+  return score === undefined && standardScore !== undefined ? undefined : targetScore;
 }
 
 export interface TestTotal {

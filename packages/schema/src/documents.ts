@@ -40,8 +40,8 @@ const backupSchema = z.object({
       lastBackupAt: timestampSchema.optional(),
     })
     .optional(),
-  /** "Delete all data" requests that have not reached the server. */
-  pendingDeletions: z.array(accountEpochSchema),
+  /** Unsent "Delete all data" requests. `epoch` is absent if the device had never fetched it. */
+  pendingDeletions: z.array(accountEpochSchema.partial({ epoch: true })),
 });
 
 /** Single values that stay on the device. */

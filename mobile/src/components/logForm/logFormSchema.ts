@@ -7,6 +7,7 @@ import {
   createNumberField,
   createOptionalNumberField,
   createOptionalTextField,
+  hiddenField,
   optionalSelectionField,
   toFieldText,
 } from '../../forms/fieldSchemas';
@@ -26,15 +27,12 @@ export interface LogFormValues extends ActivityValues {
 /** The fields of the log that the form does not edit. */
 export type LogIdentity = Pick<StudyLog, 'id' | 'source' | 'createdAt'> & { activity?: Activity };
 
-/** The page fields are hidden without a textbook, so their text is ignored. */
-const hiddenPageField = z.string().transform(() => undefined);
-
 export function createLogFormSchema(state: AppState, values: LogFormValues, identity: LogIdentity) {
   const { id, source, createdAt, activity } = identity;
   const textbook = findRow(state.textbooks, values.textbookId);
   const pageField = textbook
     ? createOptionalNumberField('integer', { min: 1, max: textbook.total })
-    : hiddenPageField;
+    : hiddenField;
 
   return z
     .object({

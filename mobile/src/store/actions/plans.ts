@@ -1,16 +1,19 @@
 import { addDays } from '@tsumoru/domain/days';
 import { listLastWeekCopies, setPlanItemDone } from '@tsumoru/domain/plans';
 import {
+  deleteThisAndLater,
   editThisAndLater,
   generateOccurrences,
   getEarliestRepeatDay,
   getRepeatHorizon,
   listRepeatRules,
+  startSeries,
   type SeriesEdit,
 } from '@tsumoru/domain/repeats';
 import { findRow } from '@tsumoru/domain/table';
 import type { Day, Draft, PlanItem } from '@tsumoru/schema';
 import type { AppStore } from '../createAppStore';
+import { createId } from '../createId';
 import { selectIsPlus } from '../state';
 
 export function savePlanItem(store: AppStore, item: Draft<PlanItem>): void {
@@ -42,17 +45,21 @@ function generateRuleItems(store: AppStore, rule: PlanItem, fromDay: Day): void 
   store.commit(generateOccurrences(state, rule, fromDay, state.today));
 }
 
-/** Turns `item` into a repeat rule with the same id and generates the rule's items. */
 export function createRepeatRule(store: AppStore, item: Draft<PlanItem>, weekdays: number[]): void {
-  savePlanItem(store, { ...item, repeatWeekdays: weekdays, done: false, doneAt: undefined });
+  const ruleId = createId();
+  store.commit(startSeries(store.getState().plans, item, weekdays, ruleId));
   const { plans, today } = store.getState();
-  const rule = findRow(plans, item.id);
+  const rule = findRow(plans, ruleId);
   if (rule) generateRuleItems(store, rule, getEarliestRepeatDay(today));
 }
 
 export function editSeries(store: AppStore, edit: SeriesEdit): void {
   const { plans, today } = store.getState();
   store.commit(editThisAndLater(plans, edit, today));
+}
+
+export function deleteSeries(store: AppStore, rule: PlanItem, fromItem: PlanItem): void {
+  store.commit(deleteThisAndLater(store.getState().plans, rule, fromItem));
 }
 
 /** Extends every rule to the horizon, including the days on which the app was not opened. */
