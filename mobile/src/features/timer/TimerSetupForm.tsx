@@ -1,18 +1,14 @@
 import { getProfile } from '@tsumoru/domain/data';
-import type { TimerSetup } from '@tsumoru/domain/timer';
 import { TIMER_MODES, type TimerMode, type TimerSettings } from '@tsumoru/schema';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod';
 import {
   ActivityContentField,
-  activityFieldSchemas,
   ActivitySubjectField,
   ActivityTextbookField,
   getActivityValues,
-  type ActivityValues,
 } from '../../components/activityFields';
 import { NotificationBanner } from '../../components/NotificationBanner';
 import { RecentActivities } from '../../components/RecentActivities';
@@ -20,8 +16,6 @@ import {
   getTimerSettingsValues,
   TIMER_SETTING_NAMES,
   TimerSettingsFields,
-  timerSettingsFormSchema,
-  type TimerSettingsValues,
 } from '../../components/TimerSettingsFields';
 import { useSchemaForm } from '../../forms/useSchemaForm';
 import { updatePreferences } from '../../store/actions/settings';
@@ -38,18 +32,8 @@ import {
   SegmentedControl,
   Text,
 } from '../../ui';
-
-function createSetupSchema(
-  mode: TimerMode,
-): z.ZodType<TimerSetup, ActivityValues & TimerSettingsValues> {
-  return z
-    .object({ ...activityFieldSchemas, ...timerSettingsFormSchema.shape })
-    .transform(({ subjectId, content, textbookId, ...settings }) => ({
-      mode,
-      settings,
-      activity: { subjectId, content, textbookId },
-    }));
-}
+import { PlanItemPicker } from './PlanItemPicker';
+import { createTimerSetupSchema } from './timerSetupSchema';
 
 function LengthsSummary({ settings, onPress }: { settings: TimerSettings; onPress: () => void }) {
   const { t } = useTranslation();
@@ -75,7 +59,8 @@ export function TimerSetupForm() {
   const mode = useAppState((state) => state.preferences.timerMode);
   const defaultSettings = useInitialState((state) => getProfile(state).timerSettings);
   const [isEditingLengths, setIsEditingLengths] = useState(false);
-  const { form, submitForm } = useSchemaForm(() => createSetupSchema(mode), {
+  const { form, submitForm } = useSchemaForm(() => createTimerSetupSchema(store.getState()), {
+    planItemId: '',
     ...useInitialState(getActivityValues),
     ...getTimerSettingsValues(defaultSettings),
   });
@@ -127,6 +112,7 @@ export function TimerSetupForm() {
             </Text>
           </>
         )}
+        <PlanItemPicker />
         <ActivitySubjectField />
         <ActivityContentField />
         <ActivityTextbookField showsNextPage />

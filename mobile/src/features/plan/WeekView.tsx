@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import { listWeekDays } from '@tsumoru/domain/days';
+import { listDayPlanItems } from '@tsumoru/domain/plans';
+import type { Day } from '@tsumoru/schema';
+import { MIN_TOUCH_SIZE, radii, spacing } from '@tsumoru/theme';
+import Plus from 'lucide-react-native/icons/plus';
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { formatDay } from '../../i18n/format';
+import { useStateFields } from '../../store/StoreContext';
+import { Card, Column, createThemedStyles, Icon, Text, Touchable } from '../../ui';
+import { DayLabel } from './DayLabel';
+import { DraggableWeekItem } from './DraggableWeekItem';
+import { PlanToolbar } from './PlanToolbar';
+import type { ScrollController } from './useScrollController';
+import { useWeekDrag } from './useWeekDrag';
+
+export function WeekView({
+  weekStart,
+  scrollController,
+}: {
+  weekStart: Day;
+  scrollController: ScrollController;
+}) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const drag = useWeekDrag(scrollController);
+  const { plans, today } = useStateFields('plans', 'today');
+  const days = listWeekDays(weekStart).map((day) => ({ day, items: listDayPlanItems(plans, day) }));
+  const weekItems = days.flatMap(({ items }) => items);
+
+  return (
+    <>
+      <PlanToolbar weekStart={weekStart} items={weekItems} />
+      <Card style={styles.card}>
+        {days.map(({ day, items }, index) => (
+          <Fragment key={day}>
+            {index > 0 && <View style={styles.divider} />}
+            <View
+              ref={(view) => drag.registerDayView(day, view)}
+              collapsable={false}
+              testID={`plan-day-${day}`}
+              style={[
+                styles.day,
+                day === drag.hoveredDay && styles.hoveredDay,
+                items.some((item) => item.id === drag.draggedId) && styles.draggedFromDay,
+              ]}
+            >
+              <Touchable
+                aria-label={t('plan.addOnDay', { date: formatDay(day, 'weekdayMonthDay') })}
+                onPress={() => navigation.navigate('PlanForm', { date: day })}
+                style={[styles.addButton, items.length === 0 && styles.fullWidth]}
+              >
+                <View style={styles.label}>
+                  <DayLabel day={day} emphasis={day === today ? 'filled' : 'none'} />
+                </View>
+                {items.length === 0 && <Icon icon={Plus} size={18} tone="muted" />}
+              </Touchable>
+              {items.length > 0 && (
+                <Column fill gap="xs">
+                  {items.map((item) => (
+                    <DraggableWeekItem key={item.id} item={item} drag={drag} />
+                  ))}
+                </Column>
+              )}
+            </View>
+          </Fragment>
+        ))}
+      </Card>
+      {weekItems.length > 0 && (
+        <Text variant="caption" tone="muted" align="center">
+          {t('plan.dragHint')}
+        </Text>
+      )}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { gap: 0, padding: spacing.xs },
+  divider: { height: 1, marginHorizontal: spacing.sm, backgroundColor: colors.line },
+  day: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.sm,
+    padding: spacing.sm,
+    borderRadius: radii.button,
+  },
+  hoveredDay: { backgroundColor: colors.brandTint },
+  draggedFromDay: { zIndex: 1 },
+  addButton: { flexDirection: 'row', alignItems: 'center', gap: 21 },
+  fullWidth: { flex: 1 },
+  label: { width: MIN_TOUCH_SIZE },
+}));
