@@ -1,0 +1,67 @@
+import type { DaySummary } from '@tsumoru/domain/analysis';
+import { createMinutesAxis } from '@tsumoru/domain/axis';
+import type { Day } from '@tsumoru/schema';
+import { useTranslation } from 'react-i18next';
+import { BarChart } from 'react-native-gifted-charts';
+import { useSubjectLookup } from '../../components/useSubjectLookup';
+import { formatDay, formatDuration } from '../../i18n/format';
+import { ChartFrame } from './ChartFrame';
+import { PLOT_HEIGHT, useChartLayout } from './useChartLayout';
+
+const BAR_WIDTH_RATIO = 0.66;
+const BLOCK_GAP = 1.5;
+/** The chart requires at least one block in every bar. */
+const EMPTY_BLOCKS = [{ value: 0, color: 'transparent' }];
+
+interface DailyBarsProps {
+  days: DaySummary[];
+  selectedDay: Day | undefined;
+  onSelectDay: (day: Day | undefined) => void;
+}
+
+export function DailyBars({ days, selectedDay, onSelectDay }: DailyBarsProps) {
+  const { t } = useTranslation();
+  const getSubject = useSubjectLookup();
+  const axis = createMinutesAxis(Math.max(...days.map((day) => day.minutes)));
+  const { columnWidth, chartProps } = useChartLayout(days.length, axis, (minutes) =>
+    t('duration.hoursCompact', { hours: minutes / 60 }),
+  );
+  const barWidth = columnWidth * BAR_WIDTH_RATIO;
+  const isWeek = days.length === 7;
+
+  const stackData = days.map(({ subjects }) => {
+    const blocks = subjects.map(({ subjectId, minutes }) => ({
+      value: minutes,
+      color: getSubject(subjectId).color,
+      borderRadius: barWidth / 5,
+      // The gap is taken from the block's own height, so it must not erase a short block.
+      marginBottom: Math.min(BLOCK_GAP, ((minutes / axis.max) * PLOT_HEIGHT) / 4),
+    }));
+    return { stacks: blocks.length > 0 ? blocks : EMPTY_BLOCKS };
+  });
+
+  const columns = days.map(({ day, minutes }) => ({
+    key: day,
+    label: formatDay(day, isWeek ? 'weekday' : 'monthDayCompact'),
+    description: `${formatDay(day, 'weekdayMonthDay')}: ${formatDuration(minutes)}`,
+  }));
+
+  return (
+    <ChartFrame
+      columns={columns}
+      columnWidth={columnWidth}
+      minLabelDistance={isWeek ? 1 : 50}
+      selectedKey={selectedDay}
+      onSelect={onSelectDay}
+    >
+      <BarChart
+        {...chartProps}
+        stackData={stackData}
+        barWidth={barWidth}
+        spacing={columnWidth - barWidth}
+        initialSpacing={(columnWidth - barWidth) / 2}
+        disablePress
+      />
+    </ChartFrame>
+  );
+}

@@ -1,0 +1,106 @@
+import type { Axis } from '@tsumoru/domain/axis';
+import type { ScorePoint } from '@tsumoru/domain/scoreTrends';
+import { useState } from 'react';
+import { LineChart, type DataSet } from 'react-native-gifted-charts';
+import { formatDay, joinDetails } from '../../i18n/format';
+import { Column, Text, useColors } from '../../ui';
+import { ChartFrame } from './ChartFrame';
+import { useChartLayout } from './useChartLayout';
+
+const POINT_RADIUS = 4.5;
+const VALUE_FONT_SIZE = 11;
+/** The average glyph width at `VALUE_FONT_SIZE`, used to centre a value over its point. */
+const VALUE_GLYPH_WIDTH = 5.8;
+
+interface ScoreLinesProps {
+  points: ScorePoint[];
+  target: number | undefined;
+  axis: Axis;
+  getColor: (seriesKey: string) => string;
+  formatValue: (value: number) => string;
+}
+
+export function ScoreLines({ points, target, axis, getColor, formatValue }: ScoreLinesProps) {
+  const colors = useColors();
+  const { plotWidth, columnWidth, chartProps } = useChartLayout(points.length, axis, String);
+  const [selectedId, setSelectedId] = useState<string>();
+  const selected = points.find((point) => point.resultId === selectedId);
+
+  function createDataPoint({ value }: ScorePoint) {
+    const text = formatValue(value);
+    const isNearTop = axis.max - value < (axis.max - axis.min) / 10;
+    return {
+      value: value - axis.min,
+      dataPointText: text,
+      textShiftX: POINT_RADIUS - (text.length * VALUE_GLYPH_WIDTH) / 2,
+      textShiftY: isNearTop ? 20 : -7,
+    };
+  }
+
+  // The chart interpolates a missing value, which carries a line past other organizers' columns.
+  function createSeries(seriesKey: string): DataSet {
+    const isMember = (point: ScorePoint) => point.seriesKey === seriesKey;
+    return {
+      data: points.map((point) =>
+        isMember(point) ? createDataPoint(point) : { hideDataPoint: true },
+      ),
+      startIndex: points.findIndex(isMember),
+      endIndex: points.findLastIndex(isMember),
+      color: getColor(seriesKey),
+      dataPointsColor: getColor(seriesKey),
+    };
+  }
+
+  const columns = points.map(({ resultId, test, value }) => ({
+    key: resultId,
+    label: formatDay(test.date, 'monthDayCompact'),
+    description: `${test.name}: ${formatValue(value)}`,
+  }));
+
+  return (
+    <>
+      <ChartFrame
+        columns={columns}
+        columnWidth={columnWidth}
+        minLabelDistance={40}
+        selectedKey={selectedId}
+        onSelect={setSelectedId}
+      >
+        <LineChart
+          // The chart caches per-series state at mount, so it is remounted for other series.
+          key={points.map((point) => point.seriesKey).join('/')}
+          {...chartProps}
+          dataSet={[...new Set(points.map((point) => point.seriesKey))].map(createSeries)}
+          extrapolateMissingValues={false}
+          spacing={columnWidth}
+          initialSpacing={columnWidth / 2}
+          thickness={2.5}
+          dataPointsRadius={POINT_RADIUS}
+          textColor={colors.text}
+          textFontSize={VALUE_FONT_SIZE}
+          showReferenceLine1={target !== undefined}
+          referenceLine1Position={(target ?? 0) - axis.min}
+          referenceLine1Config={{
+            type: 'dashed',
+            color: colors.warning,
+            thickness: 1.5,
+            dashWidth: 4,
+            dashGap: 4,
+            width: plotWidth,
+          }}
+          referenceLinesOverChartContent={false}
+        />
+      </ChartFrame>
+      {selected && (
+        <Column testID="chart-selection">
+          <Text variant="label">
+            {joinDetails(selected.test.name, formatValue(selected.value))}
+          </Text>
+          <Text variant="caption" tone="muted">
+            {joinDetails(formatDay(selected.test.date, 'yearMonthDay'), selected.test.organizer)}
+          </Text>
+        </Column>
+      )}
+    </>
+  );
+}

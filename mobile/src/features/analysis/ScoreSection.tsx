@@ -1,0 +1,36 @@
+import { getScoreTrend, listScoredSubjects } from '@tsumoru/domain/scoreTrends';
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SubjectChips } from '../../components/SubjectChips';
+import { useStateFields } from '../../store/StoreContext';
+import { ChipScroller, SectionHeader } from '../../ui';
+import { ScoreTrendCard } from './ScoreTrendCard';
+
+const METRICS = ['standardScore', 'percentage'] as const;
+
+export const ScoreSection = memo(function ScoreSection() {
+  const { t } = useTranslation();
+  const data = useStateFields('tests', 'results', 'goals', 'subjects');
+  const subjects = listScoredSubjects(data);
+  const [chosenId, setChosenId] = useState<string>();
+  const subjectId = (subjects.find(({ id }) => id === chosenId) ?? subjects[0])?.id ?? '';
+
+  return (
+    <>
+      <SectionHeader title={t('analysis.scores')} />
+      {subjects.length > 0 && (
+        <ChipScroller label={t('activity.subject')}>
+          <SubjectChips subjects={subjects} selectedId={subjectId} onSelect={setChosenId} />
+        </ChipScroller>
+      )}
+      {METRICS.map((metric) => (
+        <ScoreTrendCard
+          key={`${subjectId}/${metric}`}
+          subjectId={subjectId}
+          metric={metric}
+          {...getScoreTrend(data, subjectId, metric)}
+        />
+      ))}
+    </>
+  );
+});
