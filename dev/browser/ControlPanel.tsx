@@ -1,5 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '@tsumoru/domain/days';
 import { PURCHASE_OUTCOMES } from '../standIns/purchases';
+import { TEST_LOGINS } from '../testLogins';
 import { useControls, type Controls } from './controlsStore';
 import { database } from './storage';
 
@@ -95,6 +96,14 @@ export function ControlPanel() {
         <legend>App store and ads</legend>
         <Select name="purchaseOutcome" label="A purchase" options={PURCHASE_OUTCOMES} />
         <Toggle name="doesAdFail" label="Ads fail to load" />
+      </fieldset>
+      <fieldset>
+        <legend>Test logins</legend>
+        {TEST_LOGINS.map(({ email, password, hasPlus }) => (
+          <output key={email}>
+            {email} / {password} {hasPlus && '(Plus)'}
+          </output>
+        ))}
       </fieldset>
     </aside>
   );

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { createCloudServices } from '../../mobile/src/services/firebase/createCloudServices';
 import { systemClock } from '../../mobile/src/services/systemClock';
 import type {
   AdBannerProps,
@@ -17,6 +18,11 @@ import { browserStorage, database } from './storage';
 function isOnline(): boolean {
   return navigator.onLine && !useControls.getState().isOffline;
 }
+
+// The Offline control must also stop the requests that Firebase sends.
+const sendRequest = window.fetch.bind(window);
+window.fetch = (...request) =>
+  isOnline() ? sendRequest(...request) : Promise.reject(new TypeError('Simulated offline'));
 
 const network: Network = {
   isOnline: () => Promise.resolve(isOnline()),
@@ -63,6 +69,7 @@ export const browserServices: Services = {
   getLocale: () => navigator.language,
   playHaptic: () => {},
   hideSplash: () => {},
+  cloud: createCloudServices(async () => (await import('./connectFirebase')).connectFirebase()),
   purchases: createStandInPurchases(database, () => useControls.getState().purchaseOutcome),
   AdBanner: BrowserAdBanner,
   push: loggingPushChannel,

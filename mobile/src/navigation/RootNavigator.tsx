@@ -3,9 +3,18 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { isOnboarded } from '@tsumoru/domain/data';
 import { useMemo } from 'react';
+import { DeleteAccountScreen } from '../features/account/DeleteAccountScreen';
+import { SignInScreen } from '../features/account/SignInScreen';
+import { GoalFormScreen } from '../features/goals/GoalFormScreen';
+import { GoalsScreen } from '../features/goals/GoalsScreen';
 import { HistoryScreen } from '../features/history/HistoryScreen';
+import { LegalScreen } from '../features/legal/LegalScreen';
 import { LogFormScreen } from '../features/logs/LogFormScreen';
 import { OnboardingScreen } from '../features/onboarding/OnboardingScreen';
+import { PlanFormScreen } from '../features/plan/PlanFormScreen';
+import { Paywall } from '../features/plus/Paywall';
+import { TestDetailScreen } from '../features/records/TestDetailScreen';
+import { TestFormScreen } from '../features/records/TestFormScreen';
 import { CrashBoundary } from '../features/recovery/CrashBoundary';
 import { WriteFailureFrame } from '../features/recovery/WriteFailureFrame';
 import { PomodoroDefaultsScreen } from '../features/settings/PomodoroDefaultsScreen';
@@ -40,6 +49,9 @@ function StackNavigator() {
           <Stack.Screen name="History" component={HistoryScreen} />
           <Stack.Screen name="Textbooks" component={TextbooksScreen} />
           <Stack.Screen name="TextbookDetail" component={TextbookDetailScreen} />
+          <Stack.Screen name="Goals" component={GoalsScreen} />
+          <Stack.Screen name="TestDetail" component={TestDetailScreen} />
+          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Subjects" component={SubjectsScreen} />
           {/* Not native modals: on iOS those would cover toasts, dialogs and sheets. */}
@@ -47,6 +59,9 @@ function StackNavigator() {
             <Stack.Screen name="Timer" component={TimerScreen} />
             <Stack.Screen name="LogForm" component={LogFormScreen} />
             <Stack.Screen name="TextbookForm" component={TextbookFormScreen} />
+            <Stack.Screen name="PlanForm" component={PlanFormScreen} />
+            <Stack.Screen name="GoalForm" component={GoalFormScreen} />
+            <Stack.Screen name="TestForm" component={TestFormScreen} />
             <Stack.Screen name="SubjectForm" component={SubjectFormScreen} />
             <Stack.Screen name="PomodoroDefaults" component={PomodoroDefaultsScreen} />
           </Stack.Group>
@@ -54,6 +69,11 @@ function StackNavigator() {
       ) : (
         <Stack.Screen name="Onboarding" component={OnboardingScreen} />
       )}
+      {/* The key closes these screens when a restore or a wipe switches the branch above. */}
+      <Stack.Group navigationKey={String(hasProfile)}>
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="Legal" component={LegalScreen} />
+      </Stack.Group>
     </Stack.Navigator>
   );
 }
@@ -70,6 +90,7 @@ export function RootNavigator() {
         <WriteFailureFrame>
           <StackNavigator />
         </WriteFailureFrame>
+        <Paywall />
       </BottomSheetModalProvider>
     </NavigationContainer>
   );

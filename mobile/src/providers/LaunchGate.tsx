@@ -4,8 +4,10 @@ import { useServices } from '../services/ServicesContext';
 import { useAppState, useAppStore } from '../store/StoreContext';
 import { watchAchievements } from './watchAchievements';
 import { watchClock } from './watchClock';
+import { watchCloud } from './watchCloud';
 import { combineSubscriptions } from './watchFields';
 import { watchNotifications } from './watchNotifications';
+import { watchPush } from './watchPush';
 
 /** Renders `children` and starts the lifecycle watchers once the stored data has loaded. */
 export function LaunchGate({ children }: { children: ReactNode }) {
@@ -24,6 +26,8 @@ export function LaunchGate({ children }: { children: ReactNode }) {
       watchClock(store),
       watchNotifications(store, services.notifications),
       watchAchievements(store),
+      services.cloud && watchCloud(store, services, services.cloud),
+      services.push && watchPush(services.push),
     );
   }, [loadStatus, store, services]);
 

@@ -1,4 +1,6 @@
 import { AdSlot } from '../../components/AdSlot';
+import { BackupNotice } from '../../components/BackupNotice';
+import { PlusNotice } from '../../components/PlusNotice';
 import { Screen } from '../../ui';
 import { ExamCountdown } from './ExamCountdown';
 import { HomeHeader } from './HomeHeader';
@@ -13,6 +15,8 @@ export function HomeScreen() {
     <Screen header={<HomeHeader />}>
       <QuarantineBanner />
       <TodayCard />
+      <PlusNotice />
+      <BackupNotice />
       <ExamCountdown />
       <Shortcuts />
       <TodayPlan />

@@ -3,7 +3,8 @@ import { i18n } from '../../i18n';
 import { formatMonth, joinDetails } from '../../i18n/format';
 import { updatePreferences } from '../../store/actions/settings';
 import { getOriginalKey, parseShardKey } from '../../store/persistence/keys';
-import { useAppStore, useStateFields } from '../../store/StoreContext';
+import { selectHasNewQuarantine } from '../../store/state';
+import { useAppState, useAppStore } from '../../store/StoreContext';
 import { Banner } from '../../ui';
 
 function describeValue(quarantineKey: string): string {
@@ -15,8 +16,8 @@ function describeValue(quarantineKey: string): string {
 export function QuarantineBanner() {
   const { t } = useTranslation();
   const store = useAppStore();
-  const { quarantineKeys, preferences } = useStateFields('quarantineKeys', 'preferences');
-  if (quarantineKeys.length <= preferences.acknowledgedQuarantineCount) return null;
+  const quarantineKeys = useAppState((state) => state.quarantineKeys);
+  if (!useAppState(selectHasNewQuarantine)) return null;
 
   return (
     <Banner

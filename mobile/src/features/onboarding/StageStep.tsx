@@ -5,6 +5,7 @@ import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import School from 'lucide-react-native/icons/school';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BackupNotice } from '../../components/BackupNotice';
 import { DateTimeField } from '../../components/DateTimeField';
 import { useServices } from '../../services/ServicesContext';
 import { useAppState, useToday } from '../../store/StoreContext';
@@ -58,6 +59,7 @@ export function StageStep({
         </Column>
       }
     >
+      <BackupNotice />
       <SectionHeader title={t('onboarding.stageQuestion')} />
       <Column role="radiogroup" aria-label={t('onboarding.stageQuestion')} gap="sm">
         {STAGES.map((value) => (

@@ -1,7 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { LegalLinks } from '../../components/LegalLinks';
 import { NotificationBanner } from '../../components/NotificationBanner';
 import { Screen, ScreenHeader } from '../../ui';
+import { AccountSection } from './AccountSection';
+import { DataSection } from './DataSection';
 import { DisplaySection } from './DisplaySection';
+import { PlusSection } from './PlusSection';
 import { ReminderSection } from './ReminderSection';
 import { StudySection } from './StudySection';
 
@@ -13,6 +17,10 @@ export function SettingsScreen() {
       <StudySection />
       <ReminderSection />
       <DisplaySection />
+      <PlusSection />
+      <AccountSection />
+      <DataSection />
+      <LegalLinks />
     </Screen>
   );
 }
