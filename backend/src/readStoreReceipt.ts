@@ -1,4 +1,4 @@
-import { defineList, defineSecret, defineString } from 'firebase-functions/params';
+import { defineSecret, defineString } from 'firebase-functions/params';
 import { JWT } from 'google-auth-library';
 import * as z from 'zod';
 import { readAppleReceipt } from './receipts/readAppleReceipt';
@@ -9,9 +9,10 @@ const appId = defineString('APP_ID', {
   default: 'app.tsumoru',
   description: 'The iOS bundle id and Android package name.',
 });
-const appStoreBaseUrls = defineList('APP_STORE_BASE_URLS', {
+const appStoreBaseUrls = defineString('APP_STORE_BASE_URLS', {
   // App Review and TestFlight make their purchases in the sandbox.
-  default: ['https://api.storekit.apple.com', 'https://api.storekit-sandbox.apple.com'],
+  default: 'https://api.storekit.apple.com,https://api.storekit-sandbox.apple.com',
+  description: 'Comma-separated App Store Server API URLs, in lookup order.',
 });
 const appStoreIssuerId = defineString('APP_STORE_ISSUER_ID');
 const appStoreKeyId = defineString('APP_STORE_KEY_ID');
@@ -44,10 +45,10 @@ async function fetchPlayAccessToken(): Promise<string> {
   return token;
 }
 
-export const readStoreReceipt: ReceiptReader = (receipt) => {
+export const readStoreReceipt: ReceiptReader = async (receipt) => {
   if (receipt.store === 'apple') {
     const appStoreConfig = {
-      baseUrls: appStoreBaseUrls.value(),
+      baseUrls: appStoreBaseUrls.value().split(','),
       bundleId: appId.value(),
       issuerId: appStoreIssuerId.value(),
       keyId: appStoreKeyId.value(),
