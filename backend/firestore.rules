@@ -211,8 +211,9 @@ service cloud.firestore {
       return value is string && value.size() >= minSize && value.size() <= maxSize;
     }
 
+    // JavaScript treats -0 as an integer, but the Firestore SDK sends it as a float.
     function isInteger(value, min, max) {
-      return value is int && value >= min && value <= max;
+      return (value is int || value == 0) && value >= min && value <= max;
     }
 
     function isSafeInteger(value) {
