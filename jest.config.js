@@ -16,7 +16,7 @@ module.exports = {
       testMatch: ['<rootDir>/mobile/**/*.test.tsx'],
       preset: '@react-native/jest-preset',
       resolver: 'react-native-worklets/jest/resolver.js',
-      setupFilesAfterEnv: ['<rootDir>/test/unit/setUpScreens.ts'],
+      setupFilesAfterEnv: ['<rootDir>/mobile/jest.setup.js'],
       transform,
       // These libraries publish untranspiled code.
       transformIgnorePatterns: [

@@ -10,11 +10,14 @@ if (query.has('sample')) {
   await fillEmptyStorage(browserServices, {
     seed: Number(query.get('seed') ?? 1),
     logCount: Number(query.get('sample')),
-    planCount: Number(query.get('plans') ?? 24),
+    planCount: Number(query.get('plans') ?? 42),
     testCount: Number(query.get('tests') ?? 9),
     language: navigator.language.startsWith('ja') ? 'ja' : 'en',
   });
 }
+
+// Browser tests seed and inspect the stored values through this.
+Object.assign(window, { previewStorage: browserServices.storage });
 
 // On a phone these settings change outside the app, which then returns to the foreground.
 useControls.subscribe(() => document.dispatchEvent(new Event('visibilitychange')));

@@ -69,6 +69,10 @@ export const browserServices: Services = {
   getLocale: () => navigator.language,
   playHaptic: () => {},
   hideSplash: () => {},
+  setSystemAppearance(appearance) {
+    document.documentElement.style.colorScheme =
+      appearance === 'system' ? 'light dark' : appearance;
+  },
   cloud: createCloudServices(async () => (await import('./connectFirebase')).connectFirebase()),
   purchases: createStandInPurchases(database, () => useControls.getState().purchaseOutcome),
   AdBanner: BrowserAdBanner,

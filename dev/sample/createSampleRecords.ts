@@ -16,6 +16,7 @@ import { SAMPLE_TEXT } from './catalogue';
 import { createRandom, type Random } from './random';
 
 const TYPICAL_LOGS_PER_DAY = 9;
+const PLAN_ITEMS_PER_DAY = 3;
 /** Larger samples get more logs per day instead of a longer history. */
 const MAX_HISTORY_DAYS = 3650;
 const THREE_YEARS_DAYS = 1095;
@@ -37,7 +38,7 @@ interface Context extends SampleOptions {
 /** `count` days in ascending order, spread evenly over the `dayCount` days ending on `lastDay`. */
 function spreadOverDays(count: number, dayCount: number, lastDay: Day): Day[] {
   return Array.from({ length: count }, (_, index) =>
-    addDays(lastDay, -Math.round(((count - 1 - index) * dayCount) / count)),
+    addDays(lastDay, -Math.floor(((count - 1 - index) * dayCount) / count)),
   );
 }
 
@@ -85,7 +86,7 @@ function createLogsAndTextbooks({ random, today, subjects, logCount, language }:
 }
 
 function createPlans({ random, today, subjects, planCount }: Context): Draft<PlanItem>[] {
-  const dayCount = Math.min(planCount / 1.8, THREE_YEARS_DAYS);
+  const dayCount = planCount / PLAN_ITEMS_PER_DAY;
   return spreadOverDays(planCount, dayCount, addDays(getWeekStart(today), 6)).map((date, index) => {
     const subject = random.pickItem(subjects);
     return {
@@ -147,7 +148,7 @@ function createGoals(
     status: 'active' as const,
   });
   return [
-    { ...createBase(), type: 'dailyMinutes', targetValue: 240 },
+    { ...createBase(), type: 'dailyMinutes', targetValue: 360 },
     { ...createBase(), type: 'weeklyMinutes', targetValue: 1800 },
     { ...createBase(), type: 'standardScore', subjectId: subjects[0]?.id, targetValue: 65 },
     ...textbooks.slice(-1).map((book) => ({

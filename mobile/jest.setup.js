@@ -1,3 +1,4 @@
+/* global jest */
 import 'react-native-gesture-handler/jestSetup';
 import { setUpTests } from 'react-native-reanimated';
 
