@@ -28,7 +28,7 @@ export function Figure({
       </Text>
       <Text variant={size}>
         {value}
-        {unit !== undefined && <Text variant="label" tone="muted">{` ${unit}`}</Text>}
+        {unit !== undefined && <Text variant="figureUnit" tone="muted">{` ${unit}`}</Text>}
       </Text>
       {caption !== undefined && (
         <Text variant="caption" tone="muted">

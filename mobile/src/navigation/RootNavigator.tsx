@@ -26,7 +26,7 @@ import { TextbookFormScreen } from '../features/textbooks/TextbookFormScreen';
 import { TextbooksScreen } from '../features/textbooks/TextbooksScreen';
 import { TimerScreen } from '../features/timer/TimerScreen';
 import { useAppState } from '../store/StoreContext';
-import { useColors } from '../ui';
+import { SheetUnderlay, useColors } from '../ui';
 import type { StackRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -87,9 +87,11 @@ export function RootNavigator() {
   return (
     <NavigationContainer theme={theme}>
       <BottomSheetModalProvider>
-        <WriteFailureFrame>
-          <StackNavigator />
-        </WriteFailureFrame>
+        <SheetUnderlay>
+          <WriteFailureFrame>
+            <StackNavigator />
+          </WriteFailureFrame>
+        </SheetUnderlay>
         <Paywall />
       </BottomSheetModalProvider>
     </NavigationContainer>

@@ -9,10 +9,12 @@ import { watchFields } from './watchFields';
 /** Applies the colour scheme and language preferences. */
 export function AppearanceProvider({ children }: { children: ReactNode }) {
   const store = useAppStore();
-  const { getLocale } = useServices();
+  const { getLocale, setSystemAppearance } = useServices();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const appearance = useAppState((state) => state.preferences.appearance);
   const scheme = appearance === 'system' ? systemScheme : appearance;
+
+  useEffect(() => setSystemAppearance(appearance), [appearance, setSystemAppearance]);
 
   // A store subscription runs before React renders, so no frame shows the wrong language.
   useEffect(

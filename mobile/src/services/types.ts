@@ -1,3 +1,4 @@
+import type { Preferences } from '@tsumoru/schema';
 import type { ComponentType } from 'react';
 import type { CloudServices } from './cloud';
 import type { NotificationService } from './notifications';
@@ -72,6 +73,8 @@ export interface Services {
   getLocale: () => string;
   playHaptic: (kind: HapticKind) => void;
   hideSplash: () => void;
+  /** Themes what the system draws for the app, such as the keyboard and the share sheet. */
+  setSystemAppearance: (appearance: Preferences['appearance']) => void;
   /** Absent in a build without Firebase settings. */
   cloud?: CloudServices;
   purchases?: PurchaseService;

@@ -86,6 +86,8 @@ export function ListScreen<Item>({ header, intro, ...listProps }: ListScreenProp
       <FlatList
         initialNumToRender={8}
         windowSize={5}
+        // Android would otherwise detach a focused text field in `intro` while the list changes.
+        removeClippedSubviews={false}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.listContent, useBottomPadding()]}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, StyleSheet, View, type ViewProps } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
 import { createThemedStyles } from './theme';
 import { useBackHandler } from './useBackHandler';
 
@@ -34,6 +35,17 @@ function SheetHandle() {
   return <View style={useStyles().handle} />;
 }
 
+const useOpenSheetCount = create(() => 0);
+
+/** Hides `children` from screen readers while a sheet covers them. */
+export function SheetUnderlay({ children }: { children: ReactNode }) {
+  return (
+    <View aria-hidden={useOpenSheetCount() > 0} collapsable={false} style={useStyles().underlay}>
+      {children}
+    </View>
+  );
+}
+
 interface SheetProps {
   label: string;
   onClose: () => void;
@@ -49,6 +61,8 @@ export function Sheet({ label, onClose, children }: SheetProps) {
   useEffect(() => {
     Keyboard.dismiss();
     sheetRef.current?.present();
+    useOpenSheetCount.setState((count) => count + 1);
+    return () => useOpenSheetCount.setState((count) => count - 1);
   }, []);
   useBackHandler(onClose);
 
@@ -80,6 +94,7 @@ export function Sheet({ label, onClose, children }: SheetProps) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  underlay: { flex: 1 },
   backdrop: { flex: 1, backgroundColor: colors.scrim },
   background: {
     borderTopLeftRadius: radii.sheet,

@@ -1,6 +1,7 @@
 import { spacing, typography } from '@tsumoru/theme';
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { TextInput, useWindowDimensions, View, type TextInputProps } from 'react-native';
 import { Field, useFieldStyles, type FieldProps } from './Field';
 import { Row } from './layout';
 import { Text } from './Text';
@@ -25,18 +26,19 @@ export interface TextFieldProps
 
 /**
  * A controlled `value` breaks Japanese conversion on iOS, so the native input is uncontrolled and
- * is remounted only when `value` changes to something that the student did not type.
+ * is remounted when `value` changes to something that the student did not type.
  */
 function useUncontrolledText(value: string) {
-  const [initial, setInitial] = useState({ text: value, revision: 0 });
+  // A new text colour or size makes the native input show `defaultValue` again, so it remounts too.
+  const textStyleKey = `${useColors().text}/${useWindowDimensions().fontScale}`;
+  const [initial, setInitial] = useState({ text: value, textStyleKey, revision: 0 });
   const [typedText, setTypedText] = useState(value);
   const [previousValue, setPreviousValue] = useState(value);
-  if (value !== previousValue) {
-    setPreviousValue(value);
-    if (value !== typedText) {
-      setTypedText(value);
-      setInitial({ text: value, revision: initial.revision + 1 });
-    }
+  const wasValueReplaced = value !== previousValue && value !== typedText;
+  if (value !== previousValue) setPreviousValue(value);
+  if (wasValueReplaced || textStyleKey !== initial.textStyleKey) {
+    setTypedText(value);
+    setInitial({ text: value, textStyleKey, revision: initial.revision + 1 });
   }
   return { initial, setTypedText };
 }
@@ -56,6 +58,7 @@ export function TextField({
   trailing,
   ...inputProps
 }: TextFieldProps) {
+  const { t } = useTranslation();
   const colors = useColors();
   const fieldStyles = useFieldStyles();
   const styles = useStyles();
@@ -97,6 +100,10 @@ export function TextField({
             onBlur={() => setFocusedRevision(undefined)}
             placeholderTextColor={colors.muted}
             cursorColor={colors.brand}
+            // iOS adds this button above a number pad, and labels it in English by default.
+            inputAccessoryViewButtonLabel={t(
+              inputProps.returnKeyType === 'next' ? 'common.nextField' : 'common.done',
+            )}
             maxFontSizeMultiplier={1.5}
             style={[
               fieldStyles.content,

@@ -1,5 +1,4 @@
 import { create } from 'zustand';
-import { i18n } from '../i18n';
 import type { ButtonKind } from './Button';
 
 interface DialogOptions<Value extends string> {

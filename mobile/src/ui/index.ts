@@ -20,7 +20,7 @@ export { RadioCard } from './RadioCard';
 export { KeyboardScreen, ListScreen, Screen } from './Screen';
 export { ScreenHeader, SectionHeader, TabHeader } from './ScreenHeader';
 export { SegmentedControl, SegmentedField } from './SegmentedControl';
-export { Sheet } from './Sheet';
+export { Sheet, SheetUnderlay } from './Sheet';
 export { Text } from './Text';
 export { TextField, type TextFieldProps } from './TextField';
 export { createThemedStyles, ThemeContext, useColors } from './theme';

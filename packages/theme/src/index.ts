@@ -77,9 +77,9 @@ export const MIN_TOUCH_SIZE = 44;
 export const typography = {
   clock: { fontSize: 68, lineHeight: 78, fontWeight: '700' },
   total: { fontSize: 44, lineHeight: 52, fontWeight: '700' },
-  // A unit shares the line height of its number: Android clips a line that mixes two heights.
-  totalUnit: { fontSize: 17, lineHeight: 52, fontWeight: '700' },
-  figureUnit: { fontSize: 13, lineHeight: 26, fontWeight: '400' },
+  // Units are nested in their number and inherit its line height; their own would clip it on Android.
+  totalUnit: { fontSize: 17, fontWeight: '700' },
+  figureUnit: { fontSize: 13, fontWeight: '400' },
   display: { fontSize: 32, lineHeight: 39, fontWeight: '700' },
   title: { fontSize: 24, lineHeight: 30, fontWeight: '700' },
   figure: { fontSize: 20, lineHeight: 26, fontWeight: '700' },

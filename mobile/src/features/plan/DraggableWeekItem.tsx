@@ -1,8 +1,6 @@
 import type { PlanItem } from '@tsumoru/schema';
-import { useRef } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { WeekDrag } from './useWeekDrag';
 import { WeekItem } from './WeekItem';
@@ -11,42 +9,29 @@ import { WeekItem } from './WeekItem';
 const HOLD_DURATION_MS = 250;
 
 export function DraggableWeekItem({ item, drag }: { item: PlanItem; drag: WeekDrag }) {
-  const { draggedId, fingerTranslation, scrollTranslation, startDrag, endDrag } = drag;
-  const rowRef = useRef<View>(null);
-  const isLifted = draggedId === item.id;
-
-  function handleStart() {
-    if (rowRef.current) void startDrag(item, rowRef.current);
-  }
-
-  function handleEnd(isDropped: boolean) {
-    endDrag(item, isDropped);
-  }
+  const { lifted, fingerTranslation, startDrag, endDrag, registerView } = drag;
+  const handleStart = () => void startDrag(item);
 
   const gesture = Gesture.Pan()
     .activateAfterLongPress(HOLD_DURATION_MS)
-    // eslint-disable-next-line react-hooks/refs -- The callback runs on a gesture, not during render.
     .onStart(() => {
       fingerTranslation.set(0);
       scheduleOnRN(handleStart);
     })
     .onUpdate((event) => fingerTranslation.set(event.translationY))
-    .onEnd((_event, isDropped) => scheduleOnRN(handleEnd, isDropped));
-
-  const liftStyle = useAnimatedStyle(() => ({
-    transform: [
-      { translateY: isLifted ? fingerTranslation.get() + scrollTranslation.get() : 0 },
-      { rotate: isLifted ? '-1.5deg' : '0deg' },
-    ],
-  }));
+    .onEnd((_event, isDropped) => scheduleOnRN(endDrag, isDropped));
 
   return (
-    <View ref={rowRef} collapsable={false} style={{ zIndex: isLifted ? 1 : 0 }}>
+    <View ref={(view) => registerView(item.id, view)} collapsable={false}>
       <GestureDetector gesture={gesture}>
-        <Animated.View style={liftStyle}>
-          <WeekItem item={item} isLifted={isLifted} />
-        </Animated.View>
+        <View collapsable={false} style={lifted?.item.id === item.id && styles.source}>
+          <WeekItem item={item} />
+        </View>
       </GestureDetector>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  source: { opacity: 0.3 },
+});

@@ -15,7 +15,7 @@ export const WeekItem = memo(function WeekItem({
   isLifted,
 }: {
   item: PlanItem;
-  isLifted: boolean;
+  isLifted?: boolean;
 }) {
   const styles = useStyles();
   const navigation = useNavigation();

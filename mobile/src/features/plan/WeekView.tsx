@@ -12,9 +12,10 @@ import { useStateFields } from '../../store/StoreContext';
 import { Card, Column, createThemedStyles, Icon, Text, Touchable } from '../../ui';
 import { DayLabel } from './DayLabel';
 import { DraggableWeekItem } from './DraggableWeekItem';
+import { LiftedWeekItem } from './LiftedWeekItem';
 import { PlanToolbar } from './PlanToolbar';
 import type { ScrollController } from './useScrollController';
-import { useWeekDrag } from './useWeekDrag';
+import { useWeekDrag, WEEK_VIEW_KEY } from './useWeekDrag';
 
 export function WeekView({
   weekStart,
@@ -26,7 +27,7 @@ export function WeekView({
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const drag = useWeekDrag(scrollController);
+  const drag = useWeekDrag(listWeekDays(weekStart), scrollController);
   const { plans, today } = useStateFields('plans', 'today');
   const days = listWeekDays(weekStart).map((day) => ({ day, items: listDayPlanItems(plans, day) }));
   const weekItems = days.flatMap(({ items }) => items);
@@ -34,41 +35,40 @@ export function WeekView({
   return (
     <>
       <PlanToolbar weekStart={weekStart} items={weekItems} />
-      <Card style={styles.card}>
-        {days.map(({ day, items }, index) => (
-          <Fragment key={day}>
-            {index > 0 && <View style={styles.divider} />}
-            <View
-              ref={(view) => drag.registerDayView(day, view)}
-              collapsable={false}
-              testID={`plan-day-${day}`}
-              style={[
-                styles.day,
-                day === drag.hoveredDay && styles.hoveredDay,
-                items.some((item) => item.id === drag.draggedId) && styles.draggedFromDay,
-              ]}
-            >
-              <Touchable
-                aria-label={t('plan.addOnDay', { date: formatDay(day, 'weekdayMonthDay') })}
-                onPress={() => navigation.navigate('PlanForm', { date: day })}
-                style={[styles.addButton, items.length === 0 && styles.fullWidth]}
+      <View ref={(view) => drag.registerView(WEEK_VIEW_KEY, view)} collapsable={false}>
+        <Card style={styles.card}>
+          {days.map(({ day, items }, index) => (
+            <Fragment key={day}>
+              {index > 0 && <View style={styles.divider} />}
+              <View
+                ref={(view) => drag.registerView(day, view)}
+                collapsable={false}
+                testID={`plan-day-${day}`}
+                style={[styles.day, day === drag.hoveredDay && styles.hoveredDay]}
               >
-                <View style={styles.label}>
-                  <DayLabel day={day} emphasis={day === today ? 'filled' : 'none'} />
-                </View>
-                {items.length === 0 && <Icon icon={Plus} size={18} tone="muted" />}
-              </Touchable>
-              {items.length > 0 && (
-                <Column fill gap="xs">
-                  {items.map((item) => (
-                    <DraggableWeekItem key={item.id} item={item} drag={drag} />
-                  ))}
-                </Column>
-              )}
-            </View>
-          </Fragment>
-        ))}
-      </Card>
+                <Touchable
+                  aria-label={t('plan.addOnDay', { date: formatDay(day, 'weekdayMonthDay') })}
+                  onPress={() => navigation.navigate('PlanForm', { date: day })}
+                  style={[styles.addButton, items.length === 0 && styles.fullWidth]}
+                >
+                  <View style={styles.label}>
+                    <DayLabel day={day} emphasis={day === today ? 'filled' : 'none'} />
+                  </View>
+                  {items.length === 0 && <Icon icon={Plus} size={18} tone="muted" />}
+                </Touchable>
+                {items.length > 0 && (
+                  <Column fill gap="xs">
+                    {items.map((item) => (
+                      <DraggableWeekItem key={item.id} item={item} drag={drag} />
+                    ))}
+                  </Column>
+                )}
+              </View>
+            </Fragment>
+          ))}
+        </Card>
+        {drag.lifted && <LiftedWeekItem lifted={drag.lifted} drag={drag} />}
+      </View>
       {weekItems.length > 0 && (
         <Text variant="caption" tone="muted" align="center">
           {t('plan.dragHint')}
@@ -89,7 +89,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.button,
   },
   hoveredDay: { backgroundColor: colors.brandTint },
-  draggedFromDay: { zIndex: 1 },
   addButton: { flexDirection: 'row', alignItems: 'center', gap: 21 },
   fullWidth: { flex: 1 },
   label: { width: MIN_TOUCH_SIZE },

@@ -1,6 +1,6 @@
 import type { Day, PlanItem } from '@tsumoru/schema';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useWindowDimensions, type View } from 'react-native';
+import { useWindowDimensions, type LayoutRectangle, type View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { requirePlus } from '../../components/paywallStore';
 import { useServices } from '../../services/ServicesContext';
@@ -13,94 +13,104 @@ const FRAME_MS = 16;
 const EDGE_SIZE = 140;
 const EDGE_SCROLL_PER_FRAME = 8;
 
-/** Window coordinates at the start of a drag. */
-interface DragOrigin {
-  rowCenterY: number;
-  dayTops: { day: Day; top: number }[];
-  scrollOffset: number;
-}
+/** The key of the view that contains the week. Days register by date, and rows by item id. */
+export const WEEK_VIEW_KEY = 'week';
 
-function measureView(view: View): Promise<{ top: number; height: number }> {
-  return new Promise((resolve) =>
-    view.measureInWindow((_x, top, _width, height) => resolve({ top, height })),
-  );
+/** Measured once, at the start of a drag. */
+export interface LiftedItem {
+  item: PlanItem;
+  /** The row's position within the week view. */
+  frame: { top: number; left: number; width: number };
+  /** In window coordinates, like `dayTops`. */
+  rowCenterY: number;
+  dayTops: number[];
+  scrollOffset: number;
 }
 
 export type WeekDrag = ReturnType<typeof useWeekDrag>;
 
-export function useWeekDrag(scrollController: ScrollController) {
+export function useWeekDrag(days: Day[], scrollController: ScrollController) {
   const store = useAppStore();
   const { playHaptic } = useServices();
   const windowHeight = useWindowDimensions().height;
-  const [dayViews] = useState(() => new Map<Day, View>());
-  const originRef = useRef<DragOrigin>(undefined);
-  const [draggedId, setDraggedId] = useState<string>();
+  const viewsRef = useRef(new Map<string, View>());
+  const isGestureActiveRef = useRef(false);
+  const [lifted, setLifted] = useState<LiftedItem>();
   const [hoveredDay, setHoveredDay] = useState<Day>();
   const fingerTranslation = useSharedValue(0);
   const scrollTranslation = useSharedValue(0);
 
-  function findTargetDay({ rowCenterY, dayTops }: DragOrigin): Day | undefined {
-    const centerY = rowCenterY + fingerTranslation.get() + scrollTranslation.get();
-    return (dayTops.findLast(({ top }) => top <= centerY) ?? dayTops[0])?.day;
+  function registerView(key: string, view: View | null): void {
+    if (view) viewsRef.current.set(key, view);
+    else viewsRef.current.delete(key);
   }
 
-  const updateDrag = useEffectEvent(() => {
-    const origin = originRef.current;
-    if (!origin) return;
+  function measureView(key: string): Promise<LayoutRectangle> {
+    return new Promise((resolve) =>
+      viewsRef.current
+        .get(key)
+        ?.measureInWindow((x, y, width, height) => resolve({ x, y, width, height })),
+    );
+  }
+
+  function findTargetDay({ rowCenterY, dayTops }: LiftedItem): Day | undefined {
+    const centerY = rowCenterY + fingerTranslation.get() + scrollTranslation.get();
+    const dayIndex = dayTops.findLastIndex((top) => top <= centerY);
+    return days[Math.max(0, dayIndex)];
+  }
+
+  const updateDrag = useEffectEvent((current: LiftedItem) => {
     const translation = fingerTranslation.get();
-    const windowY = origin.rowCenterY + translation;
-    if (translation < 0 && windowY < EDGE_SIZE) scrollController.scrollBy(-EDGE_SCROLL_PER_FRAME);
-    if (translation > 0 && windowY > windowHeight - EDGE_SIZE)
-      scrollController.scrollBy(EDGE_SCROLL_PER_FRAME);
-    scrollTranslation.set(scrollController.getOffset() - origin.scrollOffset);
-    setHoveredDay(findTargetDay(origin));
+    const windowY = current.rowCenterY + translation;
+    const isAtEdge = translation < 0 ? windowY < EDGE_SIZE : windowY > windowHeight - EDGE_SIZE;
+    if (isAtEdge) scrollController.scrollBy(Math.sign(translation) * EDGE_SCROLL_PER_FRAME);
+    scrollTranslation.set(scrollController.getOffset() - current.scrollOffset);
+    setHoveredDay(findTargetDay(current));
   });
 
   useEffect(() => {
-    if (!draggedId) return;
-    const interval = setInterval(() => updateDrag(), FRAME_MS);
+    if (!lifted) return;
+    const interval = setInterval(() => updateDrag(lifted), FRAME_MS);
     return () => clearInterval(interval);
-  }, [draggedId]);
+  }, [lifted]);
 
-  async function startDrag(item: PlanItem, rowView: View) {
-    originRef.current = undefined;
+  async function startDrag(item: PlanItem) {
     if (!requirePlus(store, 'drag')) return;
+    isGestureActiveRef.current = true;
+    const [week, row, ...dayFrames] = await Promise.all([
+      measureView(WEEK_VIEW_KEY),
+      measureView(item.id),
+      ...days.map(measureView),
+    ]);
+    if (!isGestureActiveRef.current) return;
     playHaptic('press');
     scrollTranslation.set(0);
-    setDraggedId(item.id);
-    const [row, dayTops] = await Promise.all([
-      measureView(rowView),
-      Promise.all(
-        [...dayViews].map(async ([day, view]) => ({ day, top: (await measureView(view)).top })),
-      ),
-    ]);
-    originRef.current = {
-      rowCenterY: row.top + row.height / 2,
-      dayTops: dayTops.sort((left, right) => left.top - right.top),
+    setLifted({
+      item,
+      frame: { top: row.y - week.y, left: row.x - week.x, width: row.width },
+      rowCenterY: row.y + row.height / 2,
+      dayTops: dayFrames.map((frame) => frame.y),
       scrollOffset: scrollController.getOffset(),
-    };
+    });
   }
 
   /** `isDropped` is false when the system cancelled the gesture. */
-  function endDrag(item: PlanItem, isDropped: boolean) {
-    const targetDay = originRef.current && findTargetDay(originRef.current);
-    setDraggedId(undefined);
+  function endDrag(isDropped: boolean) {
+    isGestureActiveRef.current = false;
+    setLifted(undefined);
     setHoveredDay(undefined);
-    if (isDropped && targetDay && targetDay !== item.date) moveWithUndo(store, item, targetDay);
-  }
-
-  function registerDayView(day: Day, view: View | null) {
-    if (view) dayViews.set(day, view);
-    else dayViews.delete(day);
+    const targetDay = lifted && isDropped ? findTargetDay(lifted) : undefined;
+    if (lifted && targetDay && targetDay !== lifted.item.date)
+      moveWithUndo(store, lifted.item, targetDay);
   }
 
   return {
-    draggedId,
+    lifted,
     hoveredDay,
     fingerTranslation,
     scrollTranslation,
     startDrag,
     endDrag,
-    registerDayView,
+    registerView,
   };
 }

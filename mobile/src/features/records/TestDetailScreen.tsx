@@ -40,7 +40,10 @@ export function TestDetailScreen({ navigation, route }: ScreenProps<'TestDetail'
   );
 
   return (
-    <Screen header={<ScreenHeader title={t(`tests.type.${test.type}`)} action={editButton} />}>
+    <Screen
+      header={<ScreenHeader title={t(`tests.type.${test.type}`)} action={editButton} />}
+      tabIndex={0}
+    >
       <Column gap="xxs">
         <Text variant="title">{test.name}</Text>
         <Text variant="caption" tone="muted">

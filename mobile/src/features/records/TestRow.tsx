@@ -15,7 +15,7 @@ function TotalSummary({ total }: { total: TestTotal }) {
     <Column align="end">
       <Text variant="heading">
         {total.score}
-        <Text variant="caption" tone="muted">{` / ${total.maxScore}`}</Text>
+        <Text variant="figureUnit" tone="muted">{` / ${total.maxScore}`}</Text>
       </Text>
       <Text variant="caption" tone="muted">
         {describeCoverage(total) ?? formatPercentage(total.percentage)}

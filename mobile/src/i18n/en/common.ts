@@ -23,6 +23,7 @@ export const common = {
     month: 'Next month',
     period: 'Next period',
   },
+  nextField: 'Next',
   note: 'Note',
   notSet: 'Not set',
   ok: 'OK',

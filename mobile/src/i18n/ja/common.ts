@@ -22,6 +22,7 @@ export const common = {
     month: '次の月',
     period: '次の期間',
   },
+  nextField: '次へ',
   note: 'メモ',
   notSet: '未設定',
   ok: 'OK',

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { FirebaseOptions } from 'firebase/app';
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import { firebaseOptions } from '../../config/firebase';
 import type { CloudServices } from '../cloud';
@@ -31,5 +31,7 @@ export const phoneServices: Services = {
   getLocale: () => new Intl.DateTimeFormat().resolvedOptions().locale,
   playHaptic,
   hideSplash: () => void BootSplash.hide({ fade: true }),
+  setSystemAppearance: (appearance) =>
+    Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
   cloud: firebaseOptions && createPhoneCloud(firebaseOptions),
 };

@@ -15,6 +15,7 @@ export async function requestNotificationPermission(
   store: AppStore,
   notifications: NotificationService,
 ): Promise<boolean> {
-  await notifications.requestPermission();
+  // A prompt that fails leaves the permission as it was, which the next line reports.
+  await notifications.requestPermission().catch(() => {});
   return (await refreshNotificationAccess(store, notifications)) === 'granted';
 }

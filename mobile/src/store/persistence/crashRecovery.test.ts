@@ -1,5 +1,4 @@
 import { addDays, MINUTE_MS } from '@tsumoru/domain/days';
-import { listRows } from '@tsumoru/domain/table';
 import fc from 'fast-check';
 import { createMemoryStorage } from '../../../../test/unit/memoryStorage';
 import { buildGoal, buildLog, buildTextbook, TODAY } from '../../../../test/unit/records';
