@@ -8,6 +8,6 @@
   </head>
   <body>
     <div id="root"></div>
-    <script type="module" src="./browser/main.ts"></script>
+    <script type="module" src="./browser/main.tsx"></script>
   </body>
 </html>

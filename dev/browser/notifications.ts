@@ -12,7 +12,7 @@ import { getPreviewTime, useControls } from './controlsStore';
 const POLL_INTERVAL_MS = 1000;
 const DISPLAY_DURATION_MS = 6000;
 
-export interface SystemNotification extends ScheduledNotification {
+interface SystemNotification extends ScheduledNotification {
   channelId: NotificationChannelId;
 }
 
@@ -55,7 +55,9 @@ function deliverDueNotifications(): void {
   setTimeout(() => dismissNotification(latest), DISPLAY_DURATION_MS);
 }
 
-setInterval(deliverDueNotifications, POLL_INTERVAL_MS);
+export function startDelivery(): void {
+  setInterval(deliverDueNotifications, POLL_INTERVAL_MS);
+}
 
 async function promptForPermission(): Promise<void> {
   const permission = await new Promise<NotificationPermission>((answerPrompt) =>

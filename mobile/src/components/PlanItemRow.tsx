@@ -1,18 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { getLoggedMinutes, getPlanActivity } from '@tsumoru/domain/plans';
 import type { PlanItem } from '@tsumoru/schema';
-import { memo } from 'react';
+import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatDuration, joinDetails } from '../i18n/format';
 import { togglePlanItem } from '../store/actions/plans';
-import { useAppState, useAppStore } from '../store/StoreContext';
+import { useAppStore, useLogsValue } from '../store/StoreContext';
 import { Checkbox, showToast } from '../ui';
 import { ActivityRow, useActivityDisplay } from './ActivityRow';
 
 export function useLoggedMinutes(item: PlanItem): number {
-  const logs = useAppState((state) => state.logs);
-  return getLoggedMinutes(logs, item.id);
+  return useLogsValue(useCallback((logs) => getLoggedMinutes(logs, item.id), [item.id]));
 }
 
 /** Ticking offers to log the minutes that are still missing. It never creates a log itself. */

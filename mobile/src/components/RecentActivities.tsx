@@ -1,4 +1,5 @@
 import { getActivityKey, listRecentActivities } from '@tsumoru/domain/logs';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStateFields } from '../store/StoreContext';
 import { ListCard, SectionHeader } from '../ui';
@@ -6,7 +7,7 @@ import { ActivityRow } from './ActivityRow';
 
 const ACTIVITY_COUNT = 3;
 
-export function RecentActivities() {
+export const RecentActivities = memo(function RecentActivities() {
   const { t } = useTranslation();
   const activities = listRecentActivities(useStateFields('logs', 'subjects'), ACTIVITY_COUNT);
   if (activities.length === 0) return null;
@@ -21,4 +22,4 @@ export function RecentActivities() {
       </ListCard>
     </>
   );
-}
+});

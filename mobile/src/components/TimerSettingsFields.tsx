@@ -16,7 +16,7 @@ export const timerSettingsFormSchema = z.object({
   roundsBeforeLong: createNumberField('integer', RANGES.rounds),
 });
 
-export type TimerSettingsValues = z.input<typeof timerSettingsFormSchema>;
+type TimerSettingsValues = z.input<typeof timerSettingsFormSchema>;
 
 export function getTimerSettingsValues(settings: TimerSettings): TimerSettingsValues {
   return {

@@ -1,7 +1,7 @@
 import { getDefaultSubjectId, listRecentContents } from '@tsumoru/domain/logs';
 import { findRow } from '@tsumoru/domain/table';
 import { MAX_LENGTH, type Activity, type Textbook } from '@tsumoru/schema';
-import type { ComponentProps } from 'react';
+import { memo, type ComponentProps } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { createTextField, optionalSelectionField, subjectField } from '../forms/fieldSchemas';
@@ -34,10 +34,10 @@ export function getActivityValues(state: AppState, activity?: Activity): Activit
 }
 
 /** A textbook belongs to one subject, so changing the subject clears it. */
-export function ActivitySubjectField() {
+export const ActivitySubjectField = memo(function ActivitySubjectField() {
   const { setValue } = useFormContext<ActivityValues>();
   return <SubjectField onChange={() => setValue('textbookId', '')} />;
-}
+});
 
 export function ActivityTextbookField({
   onChange,
@@ -53,7 +53,7 @@ export function ActivityTextbookField({
   return <TextbookField onChange={handleChange} {...props} />;
 }
 
-export function ActivityContentField() {
+export const ActivityContentField = memo(function ActivityContentField() {
   const { t } = useTranslation();
   const { control } = useFormContext<ActivityValues>();
   const subjectId = useWatch({ control, name: 'subjectId' });
@@ -66,4 +66,4 @@ export function ActivityContentField() {
       suggestions={listRecentContents(useStateFields('logs', 'subjects'), subjectId)}
     />
   );
-}
+});

@@ -3,7 +3,7 @@ import type { AppStore } from '../store/createAppStore';
 import { selectIsPlus } from '../store/state';
 
 export const PLUS_FEATURES = ['copyWeek', 'repeat', 'drag', 'backup', 'noAds'] as const;
-export type PlusFeature = (typeof PLUS_FEATURES)[number];
+type PlusFeature = (typeof PLUS_FEATURES)[number];
 
 export const usePaywall = create<{ isOpen: boolean; triedFeature?: PlusFeature }>(() => ({
   isOpen: false,

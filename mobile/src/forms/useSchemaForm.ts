@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import type * as z from 'zod';
@@ -17,6 +18,8 @@ export function useSchemaForm<Input extends FieldValues, Output>(
     resolver: (values, context, options) =>
       zodResolver(getSchema(values))(values, context, options),
   });
+  // For `FormProvider`. It never changes, so fields re-render only for the state they subscribe to.
+  const [formContext] = useState(() => ({ ...form }));
   const { playHaptic } = useServices();
 
   function submitForm(onValid: (values: Output) => void | Promise<void>): void {
@@ -27,5 +30,5 @@ export function useSchemaForm<Input extends FieldValues, Output>(
     void form.handleSubmit(handleValid, () => playHaptic('error'))();
   }
 
-  return { form, submitForm };
+  return { form, formContext, submitForm };
 }

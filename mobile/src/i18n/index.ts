@@ -5,7 +5,7 @@ import { initReactI18next } from 'react-i18next';
 import * as en from './en';
 import * as ja from './ja';
 
-export type Language = 'en' | 'ja';
+type Language = 'en' | 'ja';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -7,7 +7,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import House from 'lucide-react-native/icons/house';
-import { useContext } from 'react';
+import { memo, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TIMER_BUTTON_SIZE, TimerTabButton } from '../features/timer/TimerTabButton';
@@ -24,26 +24,41 @@ const TAB_ICONS = {
 /** How far the timer button rises above the bar. */
 const BUTTON_OVERHANG = 14;
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
+  name: keyof TabRoutes;
+  isSelected: boolean;
+}
+
+const Tab = memo(function Tab({ name, isSelected, navigation }: TabProps) {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const tone = isSelected ? 'brand' : 'muted';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      onPress={() => navigation.navigate(name)}
+      style={styles.tab}
+    >
+      <Icon icon={TAB_ICONS[name]} size={22} tone={tone} />
+      <Text variant="tinyBold" tone={tone} maxFontSizeMultiplier={1.2}>
+        {t(`tabs.${name}`)}
+      </Text>
+    </Touchable>
+  );
+});
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
 
   function renderTab(name: keyof TabRoutes) {
-    const isSelected = state.routes[state.index]?.name === name;
-    const tone = isSelected ? 'brand' : 'muted';
     return (
-      <Touchable
-        role="tab"
-        aria-selected={isSelected}
-        onPress={() => navigation.navigate(name)}
-        style={styles.tab}
-      >
-        <Icon icon={TAB_ICONS[name]} size={22} tone={tone} />
-        <Text variant="tinyBold" tone={tone} maxFontSizeMultiplier={1.2}>
-          {t(`tabs.${name}`)}
-        </Text>
-      </Touchable>
+      <Tab
+        name={name}
+        isSelected={state.routes[state.index]?.name === name}
+        navigation={navigation}
+      />
     );
   }
 

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { memoizeByReference } from '@tsumoru/domain/collections';
+import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { createRequiredContext } from '../lib/createRequiredContext';
@@ -19,6 +20,12 @@ export function useStateFields<Key extends keyof AppState>(...keys: Key[]): Pick
       (state) => Object.fromEntries(keys.map((key) => [key, state[key]])) as Pick<AppState, Key>,
     ),
   );
+}
+
+/** Runs the stable `compute` only when the logs change, and re-renders only if its result does. */
+export function useLogsValue(compute: (logs: AppState['logs']) => number): number {
+  const getValue = useMemo(() => memoizeByReference(compute), [compute]);
+  return useAppState((state) => getValue(state.logs));
 }
 
 export function useToday() {

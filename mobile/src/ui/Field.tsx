@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
 
-export const FIELD_HEIGHT = 48;
+const FIELD_HEIGHT = 48;
 
 export interface FieldProps {
   label?: string;

@@ -1,6 +1,6 @@
 import { typography, type Colors } from '@tsumoru/theme';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { useColors } from './theme';
+import { createThemedStyles } from './theme';
 
 /** The system's text size may enlarge text up to this size; larger text stays as designed. */
 const MAX_SCALED_FONT_SIZE = 30;
@@ -14,7 +14,7 @@ interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', tone = 'text', align, fill, style, ...props }: TextProps) {
-  const color = useColors()[tone];
+  const toneStyles = useToneStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={Math.max(1, MAX_SCALED_FONT_SIZE / typography[variant].fontSize)}
@@ -23,7 +23,7 @@ export function Text({ variant = 'body', tone = 'text', align, fill, style, ...p
         variantStyles[variant],
         align && styles[align],
         fill && styles.fill,
-        { color },
+        toneStyles[tone],
         style,
       ]}
       {...props}
@@ -32,6 +32,10 @@ export function Text({ variant = 'body', tone = 'text', align, fill, style, ...p
 }
 
 const variantStyles = StyleSheet.create(typography);
+
+const useToneStyles = createThemedStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([tone, color]) => [tone, { color }])),
+);
 
 const styles = StyleSheet.create({
   base: { fontVariant: ['tabular-nums'], flexShrink: 1 },

@@ -30,7 +30,7 @@ export function Row({
         justify && styles[justify],
         wrap && styles.wrap,
         fill && styles.fill,
-        { gap: spacing[gap] },
+        gapStyles[gap],
         style,
       ]}
       {...props}
@@ -41,11 +41,15 @@ export function Row({
 export function Column({ gap, align, fill, style, ...props }: LayoutProps) {
   return (
     <View
-      style={[align && styles[align], fill && styles.fill, gap && { gap: spacing[gap] }, style]}
+      style={[align && styles[align], fill && styles.fill, gap && gapStyles[gap], style]}
       {...props}
     />
   );
 }
+
+const gapStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(spacing).map(([name, gap]) => [name, { gap }])),
+);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },

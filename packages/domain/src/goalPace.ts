@@ -4,7 +4,7 @@ import { getDeadline, listGoalPeriodDays, measureGoal, type GoalTables } from '.
 import { findRow } from './table';
 import { estimateFinishDay } from './textbooks';
 
-export interface GoalPace {
+interface GoalPace {
   /** Minutes, pages or chapters needed on each remaining day, including today. */
   requiredPerDay: number;
   isOnTrack: boolean;

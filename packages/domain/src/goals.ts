@@ -9,7 +9,7 @@ import { getDayMinutes } from './totals';
 export type GoalTables = Pick<Tables, 'logs' | 'textbooks' | 'tests' | 'results'>;
 export type GoalScope = Pick<Goal, 'type' | 'subjectId' | 'textbookId'>;
 
-export interface GoalMeasurement {
+interface GoalMeasurement {
   /** `undefined` for a standard-score goal that has no result yet. */
   value: number | undefined;
   target: number;

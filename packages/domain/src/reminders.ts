@@ -6,7 +6,7 @@ import { getDeadline, listGoals, measureGoal } from './goals';
 /** iOS keeps at most 64 pending notifications and Android about 50. */
 const REMINDER_COUNT = 30;
 
-export interface Reminder {
+interface Reminder {
   day: Day;
   firesAt: number;
 }

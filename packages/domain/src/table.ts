@@ -51,11 +51,13 @@ export function findRow<T extends Row>(table: Table<T>, id: string | undefined):
 
 export function findRows<T extends Row>(table: Table<T>, ids: ReadonlySet<string>): Map<string, T> {
   const found = new Map<string, T>();
+  // Most changes look up one id, and comparing strings is much cheaper than hashing them.
+  const onlyId = ids.size === 1 ? [...ids][0] : undefined;
   for (const partition of listPartitionsDescending(table)) {
     if (found.size === ids.size) break;
     for (const shard of partition) {
       for (const row of shard) {
-        if (ids.has(row.id)) found.set(row.id, row);
+        if (onlyId ? row.id === onlyId : ids.has(row.id)) found.set(row.id, row);
       }
     }
   }

@@ -42,7 +42,7 @@ export function listTestResults(data: Pick<Tables, 'results'>, testId: string): 
   return groupResultsByTest(data.results).get(testId) ?? [];
 }
 
-export interface SubjectResult {
+interface SubjectResult {
   test: Test;
   result: TestResult;
 }

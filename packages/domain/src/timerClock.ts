@@ -38,7 +38,7 @@ export function formatTimerClock(run: TimerRun): string {
   return hours > 0 ? `${hours}:${clock}` : clock;
 }
 
-export interface PhaseEnd {
+interface PhaseEnd {
   phase: 'work' | 'break';
   endsAt: number;
 }

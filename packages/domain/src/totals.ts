@@ -9,10 +9,10 @@ const groupLogsByDay = memoizeByReference((partition: Partition<StudyLog>) =>
   groupBy(listPartitionRows(partition), (log) => log.date),
 );
 
-const getStudiedDaysOfMonth = memoizeByReference(
-  (partition: Partition<StudyLog>) =>
-    new Set([...groupLogsByDay(partition).keys()].map(getDayOfMonth)),
-);
+const getStudiedDaysOfMonth = memoizeByReference((partition: Partition<StudyLog>) => {
+  const days = new Set(listPartitionRows(partition).map((log) => log.date));
+  return new Set([...days].map(getDayOfMonth));
+});
 
 function getSortTime(log: StudyLog): string {
   return log.startTime ?? getLocalTime(log.createdAt);

@@ -25,7 +25,7 @@ export interface LogFormValues extends ActivityValues {
 }
 
 /** The fields of the log that the form does not edit. */
-export type LogIdentity = Pick<StudyLog, 'id' | 'source' | 'createdAt'> & { activity?: Activity };
+type LogIdentity = Pick<StudyLog, 'id' | 'source' | 'createdAt'> & { activity?: Activity };
 
 export function createLogFormSchema(state: AppState, values: LogFormValues, identity: LogIdentity) {
   const { id, source, createdAt, activity } = identity;

@@ -1,7 +1,7 @@
 import { summarizeDays } from '@tsumoru/domain/analysis';
 import { addDays, listDaysEndingOn } from '@tsumoru/domain/days';
 import { listDayLogs } from '@tsumoru/domain/totals';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AdSlot } from '../../components/AdSlot';
@@ -20,6 +20,9 @@ export function AnalysisScreen() {
   const [{ dayCount, offset }, setPeriod] = useState({ dayCount: 7, offset: 0 });
   const lastDay = addDays(data.today, offset * dayCount);
   const days = listDaysEndingOn(lastDay, dayCount);
+
+  // The score charts start below the visible area, so they must not delay the first frame.
+  const isFirstFrameDrawn = useDeferredValue(true, false);
 
   const header = (
     <TabHeader title={t('tabs.Analysis')}>
@@ -42,7 +45,7 @@ export function AnalysisScreen() {
         onStep={(step) => setPeriod({ dayCount, offset: offset + step })}
       />
       <SubjectShareCard logs={days.flatMap((day) => listDayLogs(data.logs, day))} />
-      <ScoreSection />
+      {isFirstFrameDrawn && <ScoreSection />}
       <AdSlot />
     </Screen>
   );

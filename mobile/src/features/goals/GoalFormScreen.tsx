@@ -68,7 +68,7 @@ export function GoalFormScreen({ route: { params = {} } }: ScreenProps<'GoalForm
   const existing = useInitialState((state) => findRow(state.goals, params.goalId));
   const [id] = useState(() => existing?.id ?? createId());
 
-  const { form, submitForm } = useSchemaForm(
+  const { form, formContext, submitForm } = useSchemaForm(
     (values: GoalFormValues) => createGoalFormSchema(store.getState(), id, values),
     getGoalFormValues(existing, params.textbookId),
   );
@@ -87,7 +87,7 @@ export function GoalFormScreen({ route: { params = {} } }: ScreenProps<'GoalForm
   }
 
   return (
-    <FormProvider {...form}>
+    <FormProvider {...formContext}>
       <FormScreen
         title={t(existing ? 'goals.edit' : 'goals.add')}
         onSave={() => submitForm(handleSave)}

@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { getStreak } from '@tsumoru/domain/totals';
 import Flame from 'lucide-react-native/icons/flame';
 import Settings from 'lucide-react-native/icons/settings';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { formatDay } from '../../i18n/format';
-import { useAppState, useStateFields } from '../../store/StoreContext';
+import { useAppState, useLogsValue, useToday } from '../../store/StoreContext';
 import { Badge, IconButton, TabHeader } from '../../ui';
 
 /** Below this window width the full streak label would wrap the greeting. */
@@ -21,9 +22,9 @@ export function HomeHeader() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isNarrow = useWindowDimensions().width < FULL_STREAK_MIN_WIDTH;
-  const { logs, today } = useStateFields('logs', 'today');
+  const today = useToday();
   const partOfDay = useAppState((state) => getPartOfDay(state.now));
-  const streak = getStreak(logs, today);
+  const streak = useLogsValue(useCallback((logs) => getStreak(logs, today), [today]));
 
   return (
     <TabHeader

@@ -1,12 +1,16 @@
-import { summarizeDays } from '@tsumoru/domain/analysis';
+import { splitBySubject } from '@tsumoru/domain/analysis';
 import { sumBy } from '@tsumoru/domain/collections';
 import { listWeekDays } from '@tsumoru/domain/days';
+import { getDayMinutes, listDayLogs, sumMinutes } from '@tsumoru/domain/totals';
+import type { Day } from '@tsumoru/schema';
 import { spacing } from '@tsumoru/theme';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { useSubjectLookup } from '../../components/useSubjectLookup';
 import { formatDay, formatDuration } from '../../i18n/format';
-import { useStateFields } from '../../store/StoreContext';
+import { useAppState, useStateFields } from '../../store/StoreContext';
 import { createThemedStyles, Text } from '../../ui';
 
 const MAX_BAR_HEIGHT = 52;
@@ -14,45 +18,49 @@ const MIN_BAR_HEIGHT = 5;
 /** The scale never drops below this, so ten minutes do not look like a full day. */
 const MIN_SCALE_MINUTES = 60;
 
+const DayBar = memo(function DayBar({ day, scaleMinutes }: { day: Day; scaleMinutes: number }) {
+  const styles = useStyles();
+  const getSubject = useSubjectLookup();
+  const data = useStateFields('subjects', 'today');
+  const logs = useAppState(useShallow((state) => listDayLogs(state.logs, day)));
+  const height = Math.max(MIN_BAR_HEIGHT, (sumMinutes(logs) / scaleMinutes) * MAX_BAR_HEIGHT);
+  const isToday = day === data.today;
+
+  return (
+    <View style={styles.column}>
+      <View style={[styles.bar, logs.length === 0 && styles.emptyBar, { height }]}>
+        {splitBySubject(data, logs).map(({ subjectId, minutes }) => (
+          <View
+            key={subjectId}
+            style={[styles.block, { flex: minutes, backgroundColor: getSubject(subjectId).color }]}
+          />
+        ))}
+      </View>
+      <Text
+        variant={isToday ? 'tinyBold' : 'tiny'}
+        tone={isToday ? 'text' : 'muted'}
+        align="center"
+        maxFontSizeMultiplier={1}
+      >
+        {formatDay(day, 'weekdayNarrow')}
+      </Text>
+    </View>
+  );
+});
+
 export function WeekBars() {
   const { t } = useTranslation();
   const styles = useStyles();
-  const getSubject = useSubjectLookup();
-  const data = useStateFields('logs', 'subjects', 'today');
-  const days = summarizeDays(data, listWeekDays(data.today));
-  const scaleMinutes = Math.max(MIN_SCALE_MINUTES, ...days.map((day) => day.minutes));
-  const total = formatDuration(sumBy(days, (day) => day.minutes));
+  const { logs, today } = useStateFields('logs', 'today');
+  const days = listWeekDays(today);
+  const getMinutes = (day: Day) => getDayMinutes(logs, day);
+  const scaleMinutes = Math.max(MIN_SCALE_MINUTES, ...days.map(getMinutes));
+  const total = formatDuration(sumBy(days, getMinutes));
 
   return (
     <View accessible role="img" aria-label={t('home.weekSummary', { total })} style={styles.chart}>
-      {days.map(({ day, minutes, subjects }) => (
-        <View key={day} style={styles.column}>
-          <View
-            style={[
-              styles.bar,
-              minutes === 0 && styles.emptyBar,
-              { height: Math.max(MIN_BAR_HEIGHT, (minutes / scaleMinutes) * MAX_BAR_HEIGHT) },
-            ]}
-          >
-            {subjects.map((share) => (
-              <View
-                key={share.subjectId}
-                style={[
-                  styles.block,
-                  { flex: share.minutes, backgroundColor: getSubject(share.subjectId).color },
-                ]}
-              />
-            ))}
-          </View>
-          <Text
-            variant={day === data.today ? 'tinyBold' : 'tiny'}
-            tone={day === data.today ? 'text' : 'muted'}
-            align="center"
-            maxFontSizeMultiplier={1}
-          >
-            {formatDay(day, 'weekdayNarrow')}
-          </Text>
-        </View>
+      {days.map((day) => (
+        <DayBar key={day} day={day} scaleMinutes={scaleMinutes} />
       ))}
     </View>
   );

@@ -29,7 +29,7 @@ export function LogFormScreen({ route: { params = {} } }: ScreenProps<'LogForm'>
   const [id] = useState(() => existing?.id ?? createId());
   const activity = existing ?? params.activity;
 
-  const { form, submitForm } = useSchemaForm(
+  const { form, formContext, submitForm } = useSchemaForm(
     (values: LogFormValues) =>
       createLogFormSchema(store.getState(), values, {
         id,
@@ -56,7 +56,7 @@ export function LogFormScreen({ route: { params = {} } }: ScreenProps<'LogForm'>
   }
 
   return (
-    <FormProvider {...form}>
+    <FormProvider {...formContext}>
       <FormScreen
         title={t(existing ? 'logs.edit' : 'logs.add')}
         onSave={() => submitForm(saveLog)}

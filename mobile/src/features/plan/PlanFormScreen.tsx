@@ -41,7 +41,7 @@ export function PlanFormScreen({ route: { params = {} } }: ScreenProps<'PlanForm
   const existing = useInitialState((state) => findRow(state.plans, params.itemId));
   const [hasAddedItem, setHasAddedItem] = useState(false);
 
-  const { form, submitForm } = useSchemaForm(
+  const { form, formContext, submitForm } = useSchemaForm(
     () => planFormSchema,
     useInitialState((state) => ({
       ...getActivityValues(state, existing),
@@ -92,7 +92,7 @@ export function PlanFormScreen({ route: { params = {} } }: ScreenProps<'PlanForm
   );
 
   return (
-    <FormProvider {...form}>
+    <FormProvider {...formContext}>
       <FormScreen
         title={t(existing ? 'plan.edit' : 'plan.add')}
         onSave={() => submitForm((values) => saveItem(values, finishForm))}

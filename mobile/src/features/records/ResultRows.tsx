@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSubjectLookup } from '../../components/useSubjectLookup';
@@ -6,7 +6,7 @@ import { Chip, ChipGroup, Field, ListCard, SwitchRow } from '../../ui';
 import { ResultRowFields } from './ResultRowFields';
 import type { TestFormValues } from './testFormValues';
 
-export function ResultRows() {
+export const ResultRows = memo(function ResultRows() {
   const { t } = useTranslation();
   const getSubject = useSubjectLookup();
   const { control, setValue } = useFormContext<TestFormValues>();
@@ -58,4 +58,4 @@ export function ResultRows() {
       </ListCard>
     </>
   );
-}
+});

@@ -28,7 +28,7 @@ export function TestFormScreen({ route: { params = {} } }: ScreenProps<'TestForm
     getTestFormValues(state, existing, existing?.type ?? params.type ?? 'regular'),
   );
 
-  const { form, submitForm } = useSchemaForm(
+  const { form, formContext, submitForm } = useSchemaForm(
     (values: TestFormValues) =>
       createTestFormSchema(values, { id, createdAt: existing?.createdAt ?? store.now() }),
     initialValues,
@@ -64,7 +64,7 @@ export function TestFormScreen({ route: { params = {} } }: ScreenProps<'TestForm
   }
 
   return (
-    <FormProvider {...form}>
+    <FormProvider {...formContext}>
       <FormScreen
         title={t(existing ? 'tests.edit' : 'tests.add')}
         onSave={() => submitForm(handleSave)}

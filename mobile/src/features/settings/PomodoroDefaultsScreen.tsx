@@ -16,14 +16,14 @@ import { Text } from '../../ui';
 export function PomodoroDefaultsScreen() {
   const { t } = useTranslation();
   const store = useAppStore();
-  const { form, submitForm } = useSchemaForm(
+  const { form, formContext, submitForm } = useSchemaForm(
     () => timerSettingsFormSchema,
     useInitialState((state) => getTimerSettingsValues(getProfile(state).timerSettings)),
   );
   const finishForm = useLeaveGuard(form.formState.isDirty);
 
   return (
-    <FormProvider {...form}>
+    <FormProvider {...formContext}>
       <FormScreen
         title={t('settings.pomodoro')}
         onSave={() =>

@@ -25,7 +25,7 @@ export function TextbookFormScreen({ route: { params = {} } }: ScreenProps<'Text
   const existing = useInitialState((state) => findRow(state.textbooks, params.textbookId));
   const [id] = useState(() => existing?.id ?? createId());
 
-  const { form, submitForm } = useSchemaForm(
+  const { form, formContext, submitForm } = useSchemaForm(
     () => createTextbookFormSchema(getHighestLoggedPage(store.getState().logs, id)),
     useInitialState((state) => ({
       title: existing?.title ?? '',
@@ -53,7 +53,7 @@ export function TextbookFormScreen({ route: { params = {} } }: ScreenProps<'Text
   }
 
   return (
-    <FormProvider {...form}>
+    <FormProvider {...formContext}>
       <FormScreen
         title={t(existing ? 'textbooks.edit' : 'textbooks.add')}
         onSave={() => submitForm(handleSave)}

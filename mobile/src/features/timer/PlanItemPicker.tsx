@@ -1,5 +1,6 @@
 import { listDayPlanItems } from '@tsumoru/domain/plans';
 import type { PlanItem } from '@tsumoru/schema';
+import { memo } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getActivityValues, type ActivityValues } from '../../components/activityFields';
@@ -7,7 +8,7 @@ import { useActivityDisplay } from '../../components/ActivityRow';
 import { useAppStore, useStateFields } from '../../store/StoreContext';
 import { Chip, ChipScroller, Field } from '../../ui';
 
-export interface PlannedActivityValues extends ActivityValues {
+interface PlannedActivityValues extends ActivityValues {
   planItemId: string;
 }
 
@@ -36,7 +37,7 @@ function PlanItemChip({ item }: { item: PlanItem }) {
 }
 
 /** Fills the surrounding form from one of today's open plan items, and links the run to it. */
-export function PlanItemPicker() {
+export const PlanItemPicker = memo(function PlanItemPicker() {
   const { t } = useTranslation();
   const { plans, today } = useStateFields('plans', 'today');
   const items = listDayPlanItems(plans, today).filter((item) => !item.done);
@@ -51,4 +52,4 @@ export function PlanItemPicker() {
       </ChipScroller>
     </Field>
   );
-}
+});

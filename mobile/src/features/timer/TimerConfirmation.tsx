@@ -42,7 +42,7 @@ export function TimerConfirmation({ run, pendingLog, onResolved }: TimerConfirma
   const { activity } = run;
   const measuredDuration = formatDuration(getPendingMinutes(run));
 
-  const { form, submitForm } = useSchemaForm(
+  const { form, formContext, submitForm } = useSchemaForm(
     (values: LogFormValues) =>
       createLogFormSchema(store.getState(), values, {
         id: pendingLog.id,
@@ -85,7 +85,7 @@ export function TimerConfirmation({ run, pendingLog, onResolved }: TimerConfirma
   );
 
   return (
-    <FormProvider {...form}>
+    <FormProvider {...formContext}>
       <KeyboardScreen
         header={
           <ScreenHeader title={t('timer.confirmTitle')} exit="minimize" action={discardButton} />

@@ -59,11 +59,14 @@ export function TimerSetupForm() {
   const mode = useAppState((state) => state.preferences.timerMode);
   const defaultSettings = useInitialState((state) => getProfile(state).timerSettings);
   const [isEditingLengths, setIsEditingLengths] = useState(false);
-  const { form, submitForm } = useSchemaForm(() => createTimerSetupSchema(store.getState()), {
-    planItemId: '',
-    ...useInitialState(getActivityValues),
-    ...getTimerSettingsValues(defaultSettings),
-  });
+  const { form, formContext, submitForm } = useSchemaForm(
+    () => createTimerSetupSchema(store.getState()),
+    {
+      planItemId: '',
+      ...useInitialState(getActivityValues),
+      ...getTimerSettingsValues(defaultSettings),
+    },
+  );
   const showsLengthsSummary = mode === 'pomodoro' && !isEditingLengths;
   const editLengths = () => setIsEditingLengths(true);
 
@@ -79,7 +82,7 @@ export function TimerSetupForm() {
   );
 
   return (
-    <FormProvider {...form}>
+    <FormProvider {...formContext}>
       <KeyboardScreen
         header={
           <ScreenHeader

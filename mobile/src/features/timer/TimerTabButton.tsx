@@ -7,6 +7,7 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import Timer from 'lucide-react-native/icons/timer';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppState } from '../../store/StoreContext';
 import { createThemedStyles, Icon, Text, Touchable } from '../../ui';
@@ -34,7 +35,7 @@ function ButtonClock() {
   );
 }
 
-export function TimerTabButton() {
+export const TimerTabButton = memo(function TimerTabButton() {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -50,7 +51,7 @@ export function TimerTabButton() {
       {run && <ButtonClock />}
     </Touchable>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   button: {

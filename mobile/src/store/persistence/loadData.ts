@@ -16,7 +16,7 @@ import { applyWrites, journalSchema, replayOperation, type KeyWrite } from './tr
 
 type StoredValues = Map<string, string>;
 
-export type LoadResult =
+type LoadResult =
   { status: 'ready'; data: AppData; quarantineKeys: string[] } | { status: 'newerFormat' };
 
 async function readValues(storage: KeyValueStorage, keys: string[]): Promise<StoredValues> {

@@ -2,7 +2,7 @@ import type { KeyValueStorage } from '../../services/types';
 import { FORMAT_VERSION_KEY } from './keys';
 
 /** Must be idempotent per key: a migration that is interrupted runs again from its start. */
-export type Migration = (storage: KeyValueStorage) => Promise<void>;
+type Migration = (storage: KeyValueStorage) => Promise<void>;
 
 /** `MIGRATIONS[n]` converts format `n + 1` to format `n + 2`. */
 export const MIGRATIONS: Migration[] = [];

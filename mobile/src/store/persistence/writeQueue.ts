@@ -1,7 +1,7 @@
 import type { KeyValueStorage } from '../../services/types';
 import { writeAtomically, type KeyWrite } from './transaction';
 
-export interface WriteQueue {
+interface WriteQueue {
   enqueue(transaction: KeyWrite[]): void;
   /** Retries after a failure. Resolves to whether every queued transaction is now stored. */
   flush(): Promise<boolean>;
