@@ -9,6 +9,7 @@ import { Shortcuts } from './Shortcuts';
 import { TodayCard } from './TodayCard';
 import { TodayLogs } from './TodayLogs';
 import { TodayPlan } from './TodayPlan';
+import { UploadIndicator } from './UploadIndicator';
 
 export function HomeScreen() {
   return (
@@ -22,6 +23,7 @@ export function HomeScreen() {
       <TodayPlan />
       <TodayLogs />
       <AdSlot />
+      <UploadIndicator />
     </Screen>
   );
 }

@@ -10,7 +10,6 @@ import {
   ActivityTextbookField,
   getActivityValues,
 } from '../../components/activityFields';
-import { NotificationBanner } from '../../components/NotificationBanner';
 import { RecentActivities } from '../../components/RecentActivities';
 import {
   getTimerSettingsValues,
@@ -33,6 +32,7 @@ import {
   Text,
 } from '../../ui';
 import { PlanItemPicker } from './PlanItemPicker';
+import { TimerAlertNotice } from './TimerAlertNotice';
 import { createTimerSetupSchema } from './timerSetupSchema';
 
 function LengthsSummary({ settings, onPress }: { settings: TimerSettings; onPress: () => void }) {
@@ -121,7 +121,7 @@ export function TimerSetupForm() {
         <ActivityTextbookField showsNextPage />
         {/* One-tap starts use the default lengths, so they are hidden once lengths are edited. */}
         {!isEditingLengths && <RecentActivities />}
-        {mode === 'pomodoro' && <NotificationBanner />}
+        {mode === 'pomodoro' && <TimerAlertNotice />}
       </KeyboardScreen>
     </FormProvider>
   );

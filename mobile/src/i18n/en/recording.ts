@@ -89,6 +89,7 @@ export const timer = {
   },
   editLengths: 'Change lengths',
   lengthsHint: 'For this run only. The defaults are in Settings.',
+  enableAlerts: 'Get an alert when time is up',
   pickUpAgain: 'Pick up again',
   start: 'Start',
   startFor: 'Start {{title}}',

@@ -85,6 +85,7 @@ export const timer = {
   },
   editLengths: '時間を変更',
   lengthsHint: '今回だけの設定です。初期値は「設定」で変更できます。',
+  enableAlerts: '終了時に通知を受け取る',
   pickUpAgain: '前回の続き',
   start: 'スタート',
   startFor: '{{title}}を開始',
