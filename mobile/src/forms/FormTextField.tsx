@@ -17,12 +17,14 @@ export interface FormFieldProps<Values extends FieldValues, Output> {
 interface InputProps extends Omit<TextFieldProps, 'value' | 'onChangeText' | 'ref'> {
   /** Recent values, offered as chips below the field. */
   suggestions?: string[];
+  onSuggestionPicked?: () => void;
 }
 
 export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
   suggestions = [],
+  onSuggestionPicked,
   fill,
   ...props
 }: FormFieldProps<Values, Output> & InputProps) {
@@ -31,6 +33,12 @@ export function FormTextField<Values extends FieldValues, Output>({
     field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control, name });
+
+  function pickSuggestion(text: string) {
+    onChange(text);
+    onSuggestionPicked?.();
+  }
+
   return (
     <Column gap="sm" fill={fill}>
       <TextField
@@ -44,7 +52,13 @@ export function FormTextField<Values extends FieldValues, Output>({
       {suggestions.length > 0 && (
         <ChipScroller role="group" label={t('activity.recent')}>
           {suggestions.slice(0, MAX_SUGGESTION_COUNT).map((text) => (
-            <Chip key={text} role="button" label={text} onPress={() => onChange(text)} />
+            <Chip
+              key={text}
+              role="button"
+              label={text}
+              isSelected={text === value}
+              onPress={() => pickSuggestion(text)}
+            />
           ))}
         </ChipScroller>
       )}

@@ -6,8 +6,13 @@ const log = buildLog();
 const data = buildData({ logs: [log] });
 
 test('an edit raises the version even if the clock moved backwards', () => {
-  const edited = applyChange(data, { save: { logs: [log] } }, NOW - 5000);
+  const edited = applyChange(data, { save: { logs: [{ ...log, minutes: 5 }] } }, NOW - 5000);
   expect(findRow(edited.logs, log.id).updatedAt).toBe(NOW + 1);
+});
+
+test('saving an unchanged record keeps its version', () => {
+  const saved = applyChange(data, { save: { logs: [{ ...log, note: undefined }] } }, NOW + 5000);
+  expect(findRow(saved.logs, log.id).updatedAt).toBe(NOW);
 });
 
 test('a derived record keeps its version', () => {

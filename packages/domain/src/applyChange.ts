@@ -10,7 +10,7 @@ import {
 import type { Change } from './change';
 import { writeRows, type AppData } from './data';
 import { listGoalStatusUpdates } from './goals';
-import { writeVersions } from './merge';
+import { isSameVersion, writeVersions } from './merge';
 import { findRows } from './table';
 
 function applyToCollection(
@@ -31,9 +31,14 @@ function applyToCollection(
     return Math.max(now, (previous?.updatedAt ?? 0) + 1);
   }
 
+  // Saving an unchanged record must not outrank a real edit made on another phone.
+  const changedDrafts = drafts.filter((draft) => {
+    const previous = previousRecords.get(draft.id);
+    return !previous || !isSameVersion(previous, { ...draft, updatedAt: previous.updatedAt });
+  });
   const records = [
     ...(change.derive?.[collection] ?? []),
-    ...drafts.map((draft) => ({ ...draft, updatedAt: getNextVersion(draft.id) })),
+    ...changedDrafts.map((draft) => ({ ...draft, updatedAt: getNextVersion(draft.id) })),
   ].map((record) => recordSchemas[collection].parse(record));
   const markers = [
     ...(change.deriveDeletions ?? []).filter((marker) => marker.collection === collection),

@@ -59,6 +59,7 @@ describe('searchLogs', () => {
     ['ＵＮＩＴ　１２', ['byContent']],
     ['(a+b', ['byContent']],
     ['ﾍﾞｸﾄﾙ unit', ['byNote']],
+    ['べくとる', ['byNote']],
     ['問題集', ['byTextbook']],
     ['.*', []],
   ])('%s matches %j', (query, expectedIds) => {

@@ -3,7 +3,7 @@ import type { Change } from './change';
 import { memoizeByReference } from './collections';
 import type { Tables } from './data';
 import { getLocalDay, toLocalDate } from './days';
-import { normalizeText } from './input';
+import { normalizeSearchText } from './input';
 import { getLoggedMinutes, setPlanItemDone } from './plans';
 import { listActiveSubjects } from './subjects';
 import {
@@ -37,11 +37,8 @@ function completePlanItem(data: Tables, log: Draft<StudyLog>, now: number): Plan
 /** Saves `log` together with the textbook progress and plan item completion that follow from it. */
 export function saveLog(data: Tables, log: Draft<StudyLog>, now: number): Change {
   return {
-    save: {
-      logs: [log],
-      textbooks: advanceTextbook(data, log, now),
-      plans: completePlanItem(data, log, now),
-    },
+    save: { logs: [log], plans: completePlanItem(data, log, now) },
+    derive: { textbooks: advanceTextbook(data, log, now) },
   };
 }
 
@@ -91,14 +88,14 @@ export function listRecentActivities(data: LogsAndSubjects, limit: number): Acti
 
 /** Logs whose content, note and textbook title together contain every word of `query`. */
 export function searchLogs(data: Pick<Tables, 'logs' | 'textbooks'>, query: string): StudyLog[] {
-  const words = normalizeText(query).split(/\s+/);
+  const words = normalizeSearchText(query).split(/\s+/);
   const titles = new Map(listRows(data.textbooks).map(({ id, title }) => [id, title]));
   // Students repeat the same few contents, and normalization is the expensive step.
   const normalizedTexts = new Map<string, string>();
 
   function containsWord(text: string | undefined, word: string): boolean {
     if (!text) return false;
-    const normalized = normalizedTexts.get(text) ?? normalizeText(text);
+    const normalized = normalizedTexts.get(text) ?? normalizeSearchText(text);
     normalizedTexts.set(text, normalized);
     return normalized.includes(word);
   }

@@ -25,14 +25,16 @@ export function findVersions(
   return new Map<string, RecordVersion>([...records, ...markers]);
 }
 
-function serializeVersion(version: RecordVersion): string {
-  return JSON.stringify(version, Object.keys(version).sort());
-}
-
-export function isSameVersion(left: RecordVersion, right: RecordVersion): boolean {
+/** Compares every field. An absent field equals one that is `undefined`. */
+export function isSameVersion(
+  left: Record<string, unknown>,
+  right: Record<string, unknown>,
+): boolean {
   return (
     left === right ||
-    (left.updatedAt === right.updatedAt && serializeVersion(left) === serializeVersion(right))
+    Object.keys({ ...left, ...right }).every(
+      (key) => JSON.stringify(left[key]) === JSON.stringify(right[key]),
+    )
   );
 }
 

@@ -133,6 +133,11 @@ export function startSeries(
   };
 }
 
+/** `weekdays` must be sorted. */
+export function hasNewWeekdays(rule: PlanItem, weekdays: number[]): boolean {
+  return weekdays.join() !== rule.repeatWeekdays?.join();
+}
+
 export interface SeriesEdit {
   rule: PlanItem;
   /** The opened item before and after editing. */
@@ -157,9 +162,12 @@ export function editThisAndLater(plans: Table<PlanItem>, edit: SeriesEdit, today
   const isOnGeneratedDay = (item: Draft<PlanItem>) =>
     item.id === derivePlanItemId(rule.id, item.date);
   const firstDay = isOnGeneratedDay(original) ? original.date : addDays(original.date, 1);
-  const editedRule = { ...rule, ...details, date: firstDay, repeatWeekdays: weekdays };
+  // Items before `rule.date` follow earlier weekdays, which only a change of weekdays replaces.
+  const isRescheduled = hasNewWeekdays(rule, weekdays);
+  const date = isRescheduled ? firstDay : getLaterDay(rule.date, firstDay);
+  const editedRule = { ...rule, ...details, date, repeatWeekdays: weekdays };
   const isDropped = (item: Draft<PlanItem>) =>
-    isOnGeneratedDay(item) && !item.done && !occursOn(editedRule, item.date);
+    isRescheduled && isOnGeneratedDay(item) && !item.done && !occursOn(editedRule, item.date);
   const items = [edited, ...laterItems.map((item) => ({ ...item, ...details }))];
 
   // Saved as edits, to outrank the markers left when the same weekday was dropped earlier.

@@ -5,7 +5,15 @@ import {
   buildTestsWithResults,
 } from '../../../test/unit/records';
 import { getScoreTrend } from './scoreTrends';
-import { deleteTest, findPreviousTest, getSchoolYear, getTestTotal, listTests } from './tests';
+import {
+  compareWithPreviousTest,
+  deleteTest,
+  getSchoolYear,
+  getStandardScoreChange,
+  getTestTotal,
+  listTestResults,
+  listTests,
+} from './tests';
 
 test('a blank score is left out of the total', () => {
   const results = [
@@ -29,16 +37,32 @@ test('decimal scores add up exactly', () => {
   expect(getTestTotal([buildResult({ score: 0.1 }), buildResult({ score: 0.2 })]).score).toBe(0.3);
 });
 
-test('the previous test has the same type and organizer', () => {
+describe('the change since the last test', () => {
   const data = buildData(
     buildTestsWithResults([
-      { name: 'comparable', organizer: 'Ａoba', score: 1 },
-      { organizer: 'Other', score: 1 },
-      { organizer: 'Aoba', type: 'pastPaper', score: 1 },
-      { organizer: 'aoba', score: 1 },
+      { organizer: 'Ａoba', score: 60, standardScore: 55.1 },
+      { organizer: 'Other', score: 90, standardScore: 70 },
+      { organizer: 'Aoba', type: 'pastPaper', score: 20, standardScore: 40 },
+      { organizer: 'aoba', score: 66, standardScore: 57.3 },
     ]),
   );
-  expect(findPreviousTest(data, listTests(data).at(-1)).name).toBe('comparable');
+  const latestTest = listTests(data).at(-1);
+
+  test('in percentage uses the same type and organizer', () => {
+    expect(compareWithPreviousTest(data, latestTest).change).toBe(6);
+  });
+
+  test('in standard score uses the same type and organizer', () => {
+    const [result] = listTestResults(data, latestTest.id);
+    expect(getStandardScoreChange(data, latestTest, result)).toBe(2.2);
+  });
+
+  test('covers only the subjects scored in both tests', () => {
+    const { tests, results } = buildTestsWithResults([{ score: 90 }, { score: 80 }]);
+    const english = buildResult({ testId: tests[0].id, subjectId: 'english', score: 40 });
+    const partialData = buildData({ tests, results: [...results, english] });
+    expect(compareWithPreviousTest(partialData, listTests(partialData)[1]).change).toBe(-10);
+  });
 });
 
 test('deleting a test deletes its results', () => {

@@ -108,17 +108,54 @@ export function getOrganizerKey(test: Test): string {
   return normalizeText(test.organizer ?? '');
 }
 
-/** The latest earlier scored test of the same type and organizer. Others are not comparable. */
-export function findPreviousTest(data: TestTables, test: Test): Test | undefined {
+/** Earlier tests of the same type and organizer, latest first. Others are not comparable. */
+function listComparableTests(data: TestTables, test: Test): Test[] {
   const tests = listTests(data);
   return tests
     .slice(0, tests.indexOf(test))
-    .findLast(
-      (other) =>
-        other.type === test.type &&
-        getOrganizerKey(other) === getOrganizerKey(test) &&
-        getTestTotal(listTestResults(data, other.id)) !== undefined,
+    .filter((other) => other.type === test.type && getOrganizerKey(other) === getOrganizerKey(test))
+    .reverse();
+}
+
+function getTotalOfSharedSubjects(results: TestResult[], otherResults: TestResult[]) {
+  const scoredSubjectIds = otherResults
+    .filter(({ score }) => score !== undefined)
+    .map(({ subjectId }) => subjectId);
+  return getTestTotal(results.filter(({ subjectId }) => scoredSubjectIds.includes(subjectId)));
+}
+
+/** The change in percentage since the last comparable test, over the subjects scored in both. */
+export function compareWithPreviousTest(data: TestTables, test: Test) {
+  const results = listTestResults(data, test.id);
+  for (const previousTest of listComparableTests(data, test)) {
+    const previousResults = listTestResults(data, previousTest.id);
+    const total = getTotalOfSharedSubjects(results, previousResults);
+    const previousTotal = getTotalOfSharedSubjects(previousResults, results);
+    if (!total || !previousTotal) continue;
+    const change = roundScore(
+      roundPercentage(total.percentage) - roundPercentage(previousTotal.percentage),
     );
+    return {
+      change,
+      previousPercentage: previousTotal.percentage,
+      previousDate: previousTest.date,
+    };
+  }
+  return undefined;
+}
+
+export function getStandardScoreChange(
+  data: TestTables,
+  test: Test,
+  result: TestResult,
+): number | undefined {
+  if (result.standardScore === undefined) return undefined;
+  const previousScore = listComparableTests(data, test)
+    .flatMap(({ id }) => listTestResults(data, id))
+    .find(
+      (other) => other.subjectId === result.subjectId && other.standardScore !== undefined,
+    )?.standardScore;
+  return previousScore === undefined ? undefined : roundScore(result.standardScore - previousScore);
 }
 
 /** Saves `test` with exactly `results`, removing its other results. */

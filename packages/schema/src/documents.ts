@@ -21,6 +21,8 @@ const plusSchema = z.object({
   /** True from a purchase until the server has answered for `receipt`. */
   isReceiptUnverified: z.boolean(),
   lastCheck: entitlementSchema.extend({ checkedAt: timestampSchema }).optional(),
+  /** True from the check that ended Plus until the student dismisses the notice. */
+  isLapseUnacknowledged: z.boolean().optional(),
   /** Cleared by a lapse, so that renewal does not generate plan items for the lapsed days. */
   repeatsGeneratedThrough: daySchema.optional(),
 });

@@ -1,3 +1,4 @@
+import { hasNewWeekdays, type SeriesEdit } from '@tsumoru/domain/repeats';
 import { findRow } from '@tsumoru/domain/table';
 import type { Draft, PlanItem } from '@tsumoru/schema';
 import { requirePlus } from '../../components/paywallStore';
@@ -17,12 +18,19 @@ import { showDialog } from '../../ui';
 type PendingAction = (() => void) | undefined;
 
 const SCOPES = ['onlyThisOne', 'thisAndLater'] as const;
+type Scope = (typeof SCOPES)[number];
 
-function askForScope(title: string, scopes: readonly (typeof SCOPES)[number][] = SCOPES) {
+function askForScope(title: string, scopes: readonly Scope[] = SCOPES) {
   return showDialog({
     title,
     choices: scopes.map((value) => ({ value, label: i18n.t(`plan.${value}`) })),
   });
+}
+
+/** Weekdays belong to the series and a date to one item, so changing either leaves one choice. */
+function listEditScopes({ rule, original, edited, weekdays }: SeriesEdit): readonly Scope[] {
+  if (hasNewWeekdays(rule, weekdays)) return ['thisAndLater'];
+  return edited.date === original.date ? SCOPES : ['onlyThisOne'];
 }
 
 export async function resolvePlanSave(
@@ -40,10 +48,9 @@ export async function resolvePlanSave(
       : undefined;
   }
 
-  const hasNewWeekdays = weekdays.join() !== rule.repeatWeekdays?.join();
   const scope = await askForScope(
     i18n.t('plan.editSeriesTitle'),
-    hasNewWeekdays ? ['thisAndLater'] : SCOPES,
+    listEditScopes({ rule, original, edited, weekdays }),
   );
   if (scope === 'onlyThisOne') return saveSingleItem;
   if (!scope || !requirePlus(store, 'repeat')) return undefined;

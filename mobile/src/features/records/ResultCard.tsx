@@ -1,23 +1,51 @@
-import { getRawTarget, roundScore } from '@tsumoru/domain/tests';
-import type { TestResult } from '@tsumoru/schema';
+import { findGoal } from '@tsumoru/domain/goals';
+import { getRawTarget, getStandardScoreChange, roundScore } from '@tsumoru/domain/tests';
+import type { Test, TestResult } from '@tsumoru/schema';
 import { useTranslation } from 'react-i18next';
 import { SubjectDot } from '../../components/SubjectDot';
 import { useSubject } from '../../components/useSubjectLookup';
 import { formatDifference, formatStandardScore, joinDetails } from '../../i18n/format';
+import { useStateFields } from '../../store/StoreContext';
 import { Badge, Card, Column, ProgressBar, Row, Text } from '../../ui';
 
-export function ResultCard({ result }: { result: TestResult }) {
+interface ResultCardProps {
+  test: Test;
+  result: TestResult;
+}
+
+function StandardScoreLine({ test, result }: ResultCardProps) {
+  const { t } = useTranslation();
+  const data = useStateFields('tests', 'results', 'goals');
+  const { subjectId, score, standardScore, targetScore } = result;
+  if (standardScore === undefined) return null;
+
+  const change = getStandardScoreChange(data, test, result);
+  const goal = findGoal(data, { type: 'standardScore', subjectId });
+  const target = goal?.targetValue ?? (score === undefined ? targetScore : undefined);
+  return (
+    <Row align="baseline" wrap>
+      <Text variant="label">
+        {t('goals.title.standardScore', { target: formatStandardScore(standardScore) })}
+      </Text>
+      <Text variant="caption" tone="muted">
+        {joinDetails(
+          change !== undefined &&
+            t('tests.changeSinceLast', { change: formatDifference(change, formatStandardScore) }),
+          target !== undefined && t('tests.targetValue', { target }),
+        )}
+      </Text>
+    </Row>
+  );
+}
+
+export function ResultCard({ test, result }: ResultCardProps) {
   const { t } = useTranslation();
   const { name, color } = useSubject(result.subjectId);
-  const { score, maxScore, standardScore, grade, targetScore } = result;
-  const rawTarget = getRawTarget(result);
+  const { score, maxScore, standardScore, grade } = result;
+  const target = getRawTarget(result);
   const difference =
-    score === undefined || rawTarget === undefined ? undefined : roundScore(score - rawTarget);
-  const details = joinDetails(
-    standardScore !== undefined &&
-      t('goals.title.standardScore', { target: formatStandardScore(standardScore) }),
-    grade && t('tests.gradeValue', { grade }),
-  );
+    score === undefined || target === undefined ? undefined : roundScore(score - target);
+  const showsPoints = score !== undefined || standardScore === undefined;
 
   return (
     <Card testID="result-card">
@@ -27,10 +55,12 @@ export function ResultCard({ result }: { result: TestResult }) {
           <Text variant="bodyBold" fill>
             {name}
           </Text>
-          <Text variant="figure">
-            {score ?? '–'}
-            <Text variant="figureUnit" tone="muted">{` / ${maxScore}`}</Text>
-          </Text>
+          {showsPoints && (
+            <Text variant="figure">
+              {score ?? '–'}
+              <Text variant="figureUnit" tone="muted">{` / ${maxScore}`}</Text>
+            </Text>
+          )}
           {difference !== undefined && (
             <Badge
               label={formatDifference(difference)}
@@ -38,22 +68,23 @@ export function ResultCard({ result }: { result: TestResult }) {
             />
           )}
         </Row>
-        <ProgressBar
-          segments={[{ ratio: (score ?? 0) / maxScore, color }]}
-          markerRatio={rawTarget === undefined ? undefined : rawTarget / maxScore}
-        />
-        {(details !== '' || targetScore !== undefined) && (
+        {showsPoints && (
+          <ProgressBar
+            segments={[{ ratio: (score ?? 0) / maxScore, color }]}
+            markerRatio={target === undefined ? undefined : target / maxScore}
+          />
+        )}
+        {(grade !== undefined || target !== undefined) && (
           <Row align="start">
             <Text variant="caption" tone="muted" fill>
-              {details}
+              {grade && t('tests.gradeValue', { grade })}
             </Text>
-            {targetScore !== undefined && (
-              <Text variant="caption" tone="muted">
-                {t('tests.targetValue', { target: targetScore })}
-              </Text>
-            )}
+            <Text variant="caption" tone="muted">
+              {target !== undefined && t('tests.targetValue', { target })}
+            </Text>
           </Row>
         )}
+        <StandardScoreLine test={test} result={result} />
       </Column>
     </Card>
   );

@@ -1,12 +1,6 @@
 import { sortBySubjectOrder } from '@tsumoru/domain/subjects';
 import { findRow } from '@tsumoru/domain/table';
-import {
-  findPreviousTest,
-  getTestTotal,
-  listTestResults,
-  roundPercentage,
-  roundScore,
-} from '@tsumoru/domain/tests';
+import { compareWithPreviousTest, getTestTotal, listTestResults } from '@tsumoru/domain/tests';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -29,8 +23,7 @@ export function TestDetailScreen({ navigation, route }: ScreenProps<'TestDetail'
 
   const results = sortBySubjectOrder(data, listTestResults(data, testId));
   const total = getTestTotal(results);
-  const previousTest = findPreviousTest(data, test);
-  const previousTotal = previousTest && getTestTotal(listTestResults(data, previousTest.id));
+  const comparison = compareWithPreviousTest(data, test);
   const editButton = (
     <IconButton
       icon={Pencil}
@@ -66,22 +59,17 @@ export function TestDetailScreen({ navigation, route }: ScreenProps<'TestDetail'
               )}
             />
           </Card>
-          {previousTotal && (
+          {comparison && (
             <Card style={styles.figureCard}>
               <Figure
                 testID="test-change"
                 size="title"
                 label={t('tests.sinceLast')}
-                value={formatDifference(
-                  roundScore(
-                    roundPercentage(total.percentage) - roundPercentage(previousTotal.percentage),
-                  ),
-                  (points) => points.toFixed(1),
-                )}
+                value={formatDifference(comparison.change, (points) => points.toFixed(1))}
                 unit={t('tests.percentagePoints')}
                 caption={t('tests.previousResult', {
-                  percentage: formatPercentage(previousTotal.percentage),
-                  date: formatShortDay(previousTest.date, data.today),
+                  percentage: formatPercentage(comparison.previousPercentage),
+                  date: formatShortDay(comparison.previousDate, data.today),
                 })}
               />
             </Card>
@@ -90,7 +78,7 @@ export function TestDetailScreen({ navigation, route }: ScreenProps<'TestDetail'
       )}
       <SectionHeader title={t('tests.againstTarget')} />
       {results.map((result) => (
-        <ResultCard key={result.id} result={result} />
+        <ResultCard key={result.id} test={test} result={result} />
       ))}
       {test.note !== undefined && (
         <>

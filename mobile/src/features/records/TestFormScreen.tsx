@@ -41,9 +41,15 @@ export function TestFormScreen({ route: { params = {} } }: ScreenProps<'TestForm
 
   function selectType(newType: Test['type']) {
     type.onChange(newType);
+    prefillRows();
+  }
+
+  function prefillRows() {
     const hasEditedRows = dirtyFields.rows?.some((row) => row && Object.values(row).includes(true));
     if (!existing && !hasEditedRows) {
-      form.resetField('rows', { defaultValue: createNewTestRows(store.getState(), newType) });
+      form.resetField('rows', {
+        defaultValue: createNewTestRows(store.getState(), ...form.getValues(['type', 'organizer'])),
+      });
     }
   }
 
@@ -92,6 +98,7 @@ export function TestFormScreen({ route: { params = {} } }: ScreenProps<'TestForm
           name="organizer"
           label={t(type.value === 'pastPaper' ? 'tests.school' : 'tests.organizer')}
           suggestions={recentOrganizers}
+          onSuggestionPicked={prefillRows}
         />
         {type.value === 'pastPaper' && (
           <FormTextField

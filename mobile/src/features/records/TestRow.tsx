@@ -43,7 +43,9 @@ export const TestRow = memo(function TestRow({
       <ListCardItem isFirst={sectionTitle !== undefined} isLast={isLastInSection}>
         <ListRow
           title={test.name}
-          subtitle={describeTest(test)}
+          subtitle={describeTest(
+            test.type === 'pastPaper' ? { ...test, organizer: undefined } : test,
+          )}
           trailing={total && <TotalSummary total={total} />}
           onPress={() => navigation.navigate('TestDetail', { testId: test.id })}
         />

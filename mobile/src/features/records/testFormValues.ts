@@ -49,9 +49,14 @@ function createRow(
   };
 }
 
-/** Takes the subjects and max scores of the last test of `type`, or else every subject. */
-export function createNewTestRows(state: AppState, type: Test['type']): ResultRowValues[] {
-  const lastTest = listTests(state).findLast((test) => test.type === type);
+/** Takes subjects and max scores from the last test of `type`, preferably one by `organizer`. */
+export function createNewTestRows(
+  state: AppState,
+  type: Test['type'],
+  organizer = '',
+): ResultRowValues[] {
+  const tests = listTests(state).filter((test) => test.type === type);
+  const lastTest = tests.findLast((test) => test.organizer === organizer) ?? tests.at(-1);
   const lastResults = lastTest ? listTestResults(state, lastTest.id) : [];
   return listActiveSubjects(state).map(({ id }) => {
     const lastResult = lastResults.find((result) => result.subjectId === id);

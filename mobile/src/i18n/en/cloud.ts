@@ -28,7 +28,10 @@ export const plus = {
   unavailable: 'Purchases are unavailable in this version of the app.',
   pricesFailed: 'Prices could not be loaded from the store.',
   subscriptionContinues:
-    'This does not cancel a Plus subscription. Cancel that in your store account.',
+    'This does not cancel a monthly Plus subscription. If you have one, cancel it in your store account.',
+  lapsedTitle: 'Plus is no longer active',
+  lapsedMessage:
+    'It ended, or moved to another account. Backup and repeating plans have stopped; your records stay.',
   outcome: {
     granted: {
       title: 'Welcome to Tsumoru Plus',
@@ -89,6 +92,9 @@ export const account = {
   resetSent: 'Check your email',
   resetSentDetail: 'If {{email}} has an account, a link is on its way.',
   signedIn: 'Signed in',
+  signedOutTitle: 'You have been signed out',
+  signedOutMessage:
+    'The account was deleted or its password changed. Your records stay on this phone, but backup has stopped.',
   signOut: 'Sign out',
   signOutTitle: 'Sign out?',
   signOutMessage: 'Your records stay on this phone, and backup stops.',
@@ -129,6 +135,9 @@ export const backup = {
     deletedElsewhere: 'All data was deleted on another phone',
     message:
       'Merge keeps this phone’s records and adds them to the account. Replace deletes them from this phone and loads what the account holds.',
+    unsentTitle_one: '{{count}} change is not backed up',
+    unsentTitle_other: '{{count}} changes are not backed up',
+    unsentMessage: 'Replacing deletes everything that exists only on this phone.',
     merge: 'Merge',
     replace: 'Replace',
     cancel: 'Cancel and sign out',

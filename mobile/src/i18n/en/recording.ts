@@ -17,7 +17,6 @@ export const home = {
   setNextExam: 'Set the next date',
   todayPlan: 'Today’s plan',
   loggedToday: 'Logged today',
-  showAllLogs: 'Show all {{total}}',
   emptyTitle: 'No study logged today',
   emptyAction: 'Log what you studied',
 };
@@ -104,6 +103,7 @@ export const timer = {
   notCounting: 'Not counting',
   runTotal: 'This sitting',
   todayTotal: 'Today so far',
+  dayTotal: 'Total for {{date}}',
   unsaved: 'Log',
   confirmTitle: 'Log your time',
   logLater: 'Log later',

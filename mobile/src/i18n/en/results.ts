@@ -44,7 +44,8 @@ export const tests = {
   previousResult: 'Was {{percentage}} on {{date}}',
   againstTarget: 'Score against target',
   targetValue: 'Target {{target}}',
-  gradeValue: 'Grade {{grade}}',
+  gradeValue: 'Grade or rank: {{grade}}',
+  changeSinceLast: '{{change}} since last time',
   emptyTitle: {
     regular: 'No regular tests yet',
     mock: 'No mock exams yet',
@@ -58,7 +59,7 @@ export const analysis = {
   period: 'Period',
   total: '{{duration}} in total',
   weeklyAverage: 'Weekly average',
-  perDay: 'a day, {{range}}',
+  perDay: 'a day\n{{range}}',
   bestDay: 'Best day',
   scores: 'Test scores',
   noContent: 'No content given',

@@ -28,7 +28,10 @@ export const plus = {
   unavailable: 'このバージョンでは購入できません。',
   pricesFailed: 'ストアから価格を取得できませんでした。',
   subscriptionContinues:
-    'Plusの月額プランは解約されません。解約はストアのアカウントから行ってください。',
+    'Plusの月額プランは解約されません。ご利用中の場合は、ストアのアカウントから解約してください。',
+  lapsedTitle: 'Plusが終了しました',
+  lapsedMessage:
+    '期限が切れたか、別のアカウントに移りました。バックアップと計画のくり返しは止まりますが、記録は残ります。',
   outcome: {
     granted: {
       title: 'Tsumoru Plusへようこそ',
@@ -89,6 +92,9 @@ export const account = {
   resetSent: 'メールを確認してください',
   resetSentDetail: '{{email}}のアカウントがあれば、リンクが届きます。',
   signedIn: 'ログインしました',
+  signedOutTitle: 'ログアウトされました',
+  signedOutMessage:
+    'アカウントが削除されたか、パスワードが変更されました。記録はこの端末に残りますが、バックアップは停止しています。',
   signOut: 'ログアウト',
   signOutTitle: 'ログアウトしますか？',
   signOutMessage: '記録はこの端末に残ります。バックアップは停止します。',
@@ -129,6 +135,8 @@ export const backup = {
     deletedElsewhere: '別の端末ですべてのデータが削除されました',
     message:
       '「まとめる」は端末の記録を残し、このアカウントに追加します。「置き換える」は端末の記録を削除し、アカウントのデータを読み込みます。',
+    unsentTitle_other: 'バックアップされていない変更が{{count}}件あります',
+    unsentMessage: '置き換えると、この端末にしかない内容は失われます。',
     merge: 'まとめる',
     replace: '置き換える',
     cancel: 'やめてログアウト',

@@ -16,7 +16,6 @@ export const home = {
   setNextExam: '次の日程を設定',
   todayPlan: '今日の計画',
   loggedToday: '今日の記録',
-  showAllLogs: '{{total}}件すべて表示',
   emptyTitle: '今日の記録はまだありません',
   emptyAction: '勉強した時間を記録しましょう',
 };
@@ -100,6 +99,7 @@ export const timer = {
   notCounting: '計測していません',
   runTotal: '今回の合計',
   todayTotal: '今日の合計',
+  dayTotal: '{{date}}の合計',
   unsaved: '記録',
   confirmTitle: '勉強時間を記録',
   logLater: 'あとで記録',

@@ -45,6 +45,7 @@ export const tests = {
   againstTarget: '目標との差',
   targetValue: '目標 {{target}}',
   gradeValue: '評定・順位 {{grade}}',
+  changeSinceLast: '前回比 {{change}}',
   emptyTitle: {
     regular: '定期テストの記録はまだありません',
     mock: '模試の記録はまだありません',
@@ -58,7 +59,7 @@ export const analysis = {
   period: '期間',
   total: '合計 {{duration}}',
   weeklyAverage: '週平均',
-  perDay: '1日あたり（{{range}}）',
+  perDay: '1日あたり\n{{range}}',
   bestDay: 'いちばん勉強した日',
   scores: '成績の推移',
   noContent: '学習内容なし',

@@ -114,6 +114,12 @@ describe('a Monday, Wednesday, Friday rule', () => {
     ]);
   });
 
+  test('editing the minutes keeps items of an earlier set of weekdays', () => {
+    editFrom(NEXT_MONDAY, [1, 4]);
+    editFrom('2027-01-13', [1, 4], { plannedMinutes: 60 });
+    expect(listWeekdays(MONDAY)).toEqual([1, 3, 5]);
+  });
+
   test('a dropped weekday can be added again', () => {
     editFrom(MONDAY, [1]);
     editFrom(MONDAY, [1, 3, 5]);

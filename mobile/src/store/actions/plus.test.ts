@@ -53,3 +53,11 @@ test('a slow answer from before a purchase does not revoke it', async () => {
   await firstCheck;
   expect(store.getState().plusStatus).toBe('active');
 });
+
+test('a lapse is reported until it is acknowledged', async () => {
+  const lapsedServer = { checkEntitlement: async () => ({ plan: 'free' }) };
+  await redeemReceipt(store, server, receipt);
+  await checkEntitlement(store, lapsedServer);
+  await checkEntitlement(store, lapsedServer);
+  expect(store.getState().plus.isLapseUnacknowledged).toBe(true);
+});

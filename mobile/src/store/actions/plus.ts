@@ -23,12 +23,19 @@ export async function checkEntitlement(store: AppStore, cloud: CloudServices): P
   if (current.plus.receipt !== plus.receipt || current.backup.userId !== backup.userId) {
     return checkEntitlement(store, cloud);
   }
+  const { lastCheck, isLapseUnacknowledged, repeatsGeneratedThrough } = current.plus;
+  const isFree = entitlement.plan === 'free';
+  const wasPaid = lastCheck !== undefined && lastCheck.plan !== 'free';
   updatePlus(store, {
     lastCheck: { ...entitlement, checkedAt: store.now() },
     isReceiptUnverified: false,
-    repeatsGeneratedThrough:
-      entitlement.plan === 'free' ? undefined : current.plus.repeatsGeneratedThrough,
+    isLapseUnacknowledged: isFree && (wasPaid || isLapseUnacknowledged),
+    repeatsGeneratedThrough: isFree ? undefined : repeatsGeneratedThrough,
   });
+}
+
+export function acknowledgeLapse(store: AppStore): void {
+  updatePlus(store, { isLapseUnacknowledged: false });
 }
 
 /** Picks up a receipt that the app store holds, such as one from a purchase that was interrupted. */

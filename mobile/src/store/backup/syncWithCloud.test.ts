@@ -143,6 +143,14 @@ test('textbook progress is recomputed when a rename elsewhere outranks it', asyn
   expect(cloud.listRecords('textbooks')).toMatchObject([{ title: 'Renamed', current: 80 }]);
 });
 
+test('logging pages does not revert an earlier edit of the textbook on another phone', async () => {
+  const otherStore = await createSecondPhone();
+  saveTextbook(store, { ...textbook, total: 500 });
+  commitLog(otherStore, buildLog({ textbookId: 'book', pageTo: 10 }));
+  await syncInOrder(store, otherStore);
+  expect(cloud.listRecords('textbooks')).toMatchObject([{ total: 500, current: 10 }]);
+});
+
 test('a subject deleted elsewhere is archived if this phone has logged to it', async () => {
   const otherStore = await createSecondPhone();
   removeSubject(otherStore, ENGLISH);
