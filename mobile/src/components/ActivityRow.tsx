@@ -44,18 +44,24 @@ export function ActivityRow({
   onPress,
 }: ActivityRowProps) {
   const { subject, title, subtitle } = useActivityDisplay(activity);
+  const secondLine = joinDetails(title !== subject.name && subject.name, details || subtitle);
   const content = (
     <>
       <Column fill>
-        <Text variant="bodyMedium" numberOfLines={2}>
-          {title}
-        </Text>
         <Row gap="xs">
-          <SubjectDot color={subject.color} />
-          <Text variant="caption" tone="muted" fill numberOfLines={2}>
-            {joinDetails(subject.name, details || subtitle)}
+          {secondLine === '' && <SubjectDot color={subject.color} />}
+          <Text variant="bodyMedium" numberOfLines={2}>
+            {title}
           </Text>
         </Row>
+        {secondLine !== '' && (
+          <Row gap="xs">
+            <SubjectDot color={subject.color} />
+            <Text variant="caption" tone="muted" fill numberOfLines={2}>
+              {secondLine}
+            </Text>
+          </Row>
+        )}
         {note !== undefined && (
           <Text variant="caption" tone="muted" numberOfLines={1}>
             {note}

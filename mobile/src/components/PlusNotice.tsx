@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { requestFullSync } from '../store/actions/account';
+import { acknowledgeLapse } from '../store/actions/plus';
 import { useAppStore, useStateFields } from '../store/StoreContext';
 import { Banner } from '../ui';
 
@@ -9,6 +10,15 @@ export function PlusNotice() {
   const store = useAppStore();
   const { plus, plusStatus } = useStateFields('plus', 'plusStatus');
   const isUnverified = plus.isReceiptUnverified && plusStatus !== 'active';
+  if (plus.isLapseUnacknowledged && !isUnverified) {
+    return (
+      <Banner
+        title={t('plus.lapsedTitle')}
+        message={t('plus.lapsedMessage')}
+        action={{ label: t('common.ok'), onPress: () => acknowledgeLapse(store) }}
+      />
+    );
+  }
   if (!isUnverified && plusStatus !== 'unconfirmed') return null;
 
   const cause = isUnverified ? 'unverified' : 'unconfirmed';

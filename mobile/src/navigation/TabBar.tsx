@@ -67,6 +67,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       style={[styles.container, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
     >
+      <View style={styles.backdrop} />
       <View role="tablist" style={styles.bar}>
         {renderTab('Home')}
         {renderTab('Plan')}
@@ -89,6 +90,15 @@ const useStyles = createThemedStyles((colors) => ({
     bottom: 0,
     paddingTop: BUTTON_OVERHANG,
     pointerEvents: 'box-none',
+  },
+  // Hides the content that scrolls through the gap below the bar.
+  backdrop: {
+    position: 'absolute',
+    top: 50,
+    bottom: 0,
+    left: -spacing.lg,
+    right: -spacing.lg,
+    backgroundColor: colors.page,
   },
   bar: {
     flexDirection: 'row',

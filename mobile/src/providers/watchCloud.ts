@@ -8,6 +8,7 @@ import { syncWithCloud, type SyncScope } from '../store/backup/syncWithCloud';
 import type { AppStore } from '../store/createAppStore';
 import { selectHasNewQuarantine, selectIsBackupPending } from '../store/state';
 import { showDialog } from '../ui';
+import { askAboutSyncConflict } from './askAboutSyncConflict';
 import { combineSubscriptions, watchAppState, watchFields, type Unsubscribe } from './watchFields';
 
 /** Collects a burst of edits into one upload. */
@@ -23,15 +24,31 @@ export function watchCloud(
   cloud: CloudServices,
 ): Unsubscribe {
   const queuedScopes = new Set<SyncScope>();
-  let lastRun = restoreSignIn().catch(ignoreFailure);
+  let lastRun = prepareFirstSync().catch(ignoreFailure);
   let uploadTimeout: ReturnType<typeof setTimeout> | undefined;
 
-  async function restoreSignIn() {
+  async function prepareFirstSync() {
     const state = store.getState();
-    const { userId, link } = state.backup;
+    const { link } = state.backup;
     // A full comparison brings back the records of a quarantined value from the cloud.
     if (link && selectHasNewQuarantine(state)) updateBackupState(store, { link: createLink(link) });
-    if (userId) setAccount(store, await cloud.account.fetchAccount());
+    await refreshAccount();
+  }
+
+  /** Firebase ends a sign-in when the account is deleted or its password is changed elsewhere. */
+  async function refreshAccount() {
+    const { userId } = store.getState().backup;
+    if (!userId) return;
+    const account = await cloud.account.fetchAccount();
+    if (store.getState().backup.userId !== userId) return;
+    setAccount(store, account);
+    if (account) return;
+    void showDialog({
+      title: i18n.t('account.signedOutTitle'),
+      message: i18n.t('account.signedOutMessage'),
+      choices: [],
+      cancelLabel: i18n.t('common.ok'),
+    });
   }
 
   async function runSync(scope: SyncScope) {
@@ -45,10 +62,7 @@ export function watchCloud(
       await checkEntitlement(store, cloud).catch(ignoreFailure);
     }
     await syncWithCloud(store, cloud.backup, scope);
-    // Firebase ends the sign-in when the account was deleted or its password changed elsewhere.
-    if (store.getState().syncStatus.type === 'failed' && store.getState().backup.userId) {
-      setAccount(store, await cloud.account.fetchAccount());
-    }
+    if (store.getState().syncStatus.type === 'failed') await refreshAccount();
   }
 
   function queueSync(scope: SyncScope) {
@@ -63,29 +77,14 @@ export function watchCloud(
       uploadTimeout = setTimeout(() => queueSync('upload'), UPLOAD_DELAY_MS);
   }
 
-  async function askAboutConflict(cause: 'otherAccount' | 'deletedElsewhere') {
-    const choice = await showDialog({
-      title: i18n.t(`backup.conflict.${cause}`),
-      message: i18n.t('backup.conflict.message'),
-      choices: [
-        { value: 'merge', label: i18n.t('backup.conflict.merge'), kind: 'primary' },
-        { value: 'replace', label: i18n.t('backup.conflict.replace'), kind: 'destructive' },
-      ],
-      cancelLabel: i18n.t('backup.conflict.cancel'),
-    });
-    if (choice) resolveSyncConflict(store, choice);
-    else await signOut(store, cloud.account);
-  }
-
   return combineSubscriptions(
     watchFields(store, ['syncRequestCount'], () => queueSync('full')),
     watchFields(store, ['outbox', 'plusStatus'], scheduleUpload),
-    store.subscribe(({ backup, plusStatus, syncStatus }, previous) => {
+    store.subscribe(({ backup, plusStatus }, previous) => {
       const hasPlusEnded = previous.plusStatus === 'active' && plusStatus !== 'active';
       if (backup.userId !== previous.backup.userId || hasPlusEnded) queueSync('full');
-      if (syncStatus.type === 'conflict' && syncStatus !== previous.syncStatus)
-        void askAboutConflict(syncStatus.cause);
     }),
+    watchFields(store, ['syncStatus'], () => void askAboutSyncConflict(store, cloud.account)),
     watchAppState('active', () => queueSync('full')),
     network.subscribe((isOnline) => isOnline && queueSync('full')),
     () => clearTimeout(uploadTimeout),

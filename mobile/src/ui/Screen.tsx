@@ -5,6 +5,7 @@ import { FlatList, ScrollView, View, type FlatListProps, type ScrollViewProps } 
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from './theme';
+import { useHideEarlierToasts } from './toastStore';
 
 /** Keeps a focused field and its error message above the pinned footer. */
 const FOCUSED_FIELD_OFFSET = 130;
@@ -25,6 +26,7 @@ function ScreenFrame({ header, children }: ScreenProps) {
 }
 
 function ScreenFooter({ children }: { children: ReactNode }) {
+  useHideEarlierToasts();
   const paddingBottom = useSafeAreaInsets().bottom + spacing.md;
   return <View style={[useStyles().footer, { paddingBottom }]}>{children}</View>;
 }

@@ -69,7 +69,7 @@ const useStyles = createThemedStyles((colors) => ({
     position: 'absolute',
     inset: spacing.xs,
     borderRadius: radii.field - spacing.xs,
-    backgroundColor: colors.card,
+    backgroundColor: colors.raised,
     boxShadow: `0 1px 4px ${colors.shadow}`,
   },
 }));

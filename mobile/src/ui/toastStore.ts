@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 
@@ -24,10 +25,26 @@ export function hideToast(toastId: number): void {
   useToastList.setState(({ toasts }) => ({ toasts: toasts.filter(({ id }) => id !== toastId) }));
 }
 
+/** A plain confirmation, which has served its purpose once the student moves on. */
+function isReplaceable({ kind = 'success', action }: Toast): boolean {
+  return kind === 'success' && !action;
+}
+
+/** For screens whose controls a toast from the previous screen would cover. */
+export function useHideEarlierToasts(): void {
+  useEffect(() => {
+    useToastList.setState(({ toasts }) => ({
+      toasts: toasts.filter((toast) => !isReplaceable(toast)),
+    }));
+  }, []);
+}
+
 export function showToast(options: ToastOptions): void {
   const toast = { ...options, id: nextToastId++ };
   useToastList.setState(({ toasts }) => {
-    const others = toasts.filter((other) => other.message !== toast.message);
+    const others = toasts.filter(
+      (other) => !isReplaceable(other) && other.message !== toast.message,
+    );
     return { toasts: [...others, toast].slice(-MAX_VISIBLE_COUNT) };
   });
   AccessibilityInfo.announceForAccessibility(toast.message);

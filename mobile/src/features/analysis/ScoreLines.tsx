@@ -5,10 +5,11 @@ import { LineChart, type DataSet } from 'react-native-gifted-charts';
 import { formatDay, joinDetails } from '../../i18n/format';
 import { Column, Text, useColors } from '../../ui';
 import { ChartFrame } from './ChartFrame';
-import { useChartLayout } from './useChartLayout';
+import { PLOT_HEIGHT, useChartLayout } from './useChartLayout';
 
 const POINT_RADIUS = 4.5;
 const VALUE_FONT_SIZE = 11;
+const VALUE_LABEL_HEIGHT = 20;
 /** The average glyph width at `VALUE_FONT_SIZE`, used to centre a value over its point. */
 const VALUE_GLYPH_WIDTH = 5.8;
 
@@ -28,12 +29,15 @@ export function ScoreLines({ points, target, axis, getColor, formatValue }: Scor
 
   function createDataPoint({ value }: ScorePoint) {
     const text = formatValue(value);
-    const isNearTop = axis.max - value < (axis.max - axis.min) / 10;
+    // A label goes below its point if the top of the chart or the target line would cross it.
+    const labelTop = value + ((axis.max - axis.min) * VALUE_LABEL_HEIGHT) / PLOT_HEIGHT;
+    const isObstructed =
+      labelTop > axis.max || (target !== undefined && target > value && target < labelTop);
     return {
       value: value - axis.min,
       dataPointText: text,
       textShiftX: POINT_RADIUS - (text.length * VALUE_GLYPH_WIDTH) / 2,
-      textShiftY: isNearTop ? 20 : -7,
+      textShiftY: isObstructed ? 20 : -7,
     };
   }
 

@@ -6,8 +6,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PeriodStepper } from '../../components/PeriodStepper';
 import { useSubject } from '../../components/useSubjectLookup';
-import { formatPercentage, formatStandardScore } from '../../i18n/format';
-import { Card, Chip, ChipScroller, Column, EmptyState, Row, Text } from '../../ui';
+import { formatDay, formatPercentage, formatStandardScore } from '../../i18n/format';
+import { Card, Chip, ChipGroup, Column, EmptyState, Row, Text } from '../../ui';
 import { ScoreLines } from './ScoreLines';
 
 /** The most points whose value labels fit side by side on a 320-point screen. */
@@ -37,7 +37,7 @@ export function ScoreTrendCard({ subjectId, metric, points, target }: ScoreTrend
   const endIndex = Math.max(POINTS_PER_PAGE, shownPoints.length - pageIndex * POINTS_PER_PAGE);
   const pagePoints = shownPoints.slice(endIndex - POINTS_PER_PAGE, endIndex);
   const axisValues = [
-    ...shownPoints.map((point) => point.value),
+    ...pagePoints.map((point) => point.value),
     ...(target === undefined ? [] : [target]),
   ];
   const isPercentage = metric === 'percentage';
@@ -49,11 +49,18 @@ export function ScoreTrendCard({ subjectId, metric, points, target }: ScoreTrend
           <Text role="heading" variant="heading">
             {t(`analysis.${metric}.title`)}
           </Text>
-          {target !== undefined && (
-            <Text variant="label" tone="warning">
-              {t('tests.targetValue', { target: isPercentage ? formatPercentage(target) : target })}
+          <Row wrap>
+            <Text variant="caption" tone="muted">
+              {[...new Set(pagePoints.map(({ test }) => formatDay(test.date, 'year')))].join(' – ')}
             </Text>
-          )}
+            {target !== undefined && (
+              <Text variant="label" tone="warning">
+                {t('tests.targetValue', {
+                  target: isPercentage ? formatPercentage(target) : target,
+                })}
+              </Text>
+            )}
+          </Row>
         </Column>
         {shownPoints.length > POINTS_PER_PAGE && (
           <PeriodStepper
@@ -82,7 +89,7 @@ export function ScoreTrendCard({ subjectId, metric, points, target }: ScoreTrend
         />
       )}
       {seriesKeys.length > 1 && (
-        <ChipScroller label={t('csv.column.organizer')}>
+        <ChipGroup label={t('csv.column.organizer')}>
           <Chip
             label={t('common.all')}
             isSelected={!isFiltered}
@@ -97,7 +104,7 @@ export function ScoreTrendCard({ subjectId, metric, points, target }: ScoreTrend
               onPress={() => setView({ seriesKey: key, pageIndex: 0 })}
             />
           ))}
-        </ChipScroller>
+        </ChipGroup>
       )}
     </Card>
   );

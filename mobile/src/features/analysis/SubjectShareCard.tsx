@@ -1,5 +1,5 @@
-import { splitByContent, splitBySubject, toWholePercentages } from '@tsumoru/domain/analysis';
-import { filterBySubject, sumMinutes } from '@tsumoru/domain/totals';
+import { splitBySubject, toWholePercentages } from '@tsumoru/domain/analysis';
+import { filterBySubject } from '@tsumoru/domain/totals';
 import type { StudyLog } from '@tsumoru/schema';
 import { MIN_TOUCH_SIZE, spacing } from '@tsumoru/theme';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
@@ -8,58 +8,24 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PieChart } from 'react-native-gifted-charts';
 import { SubjectDot } from '../../components/SubjectDot';
-import { useSubject, useSubjectLookup } from '../../components/useSubjectLookup';
+import { useSubjectLookup } from '../../components/useSubjectLookup';
 import { formatDuration } from '../../i18n/format';
 import { useStateFields } from '../../store/StoreContext';
-import {
-  Card,
-  Column,
-  EmptyState,
-  ProgressBar,
-  Row,
-  SectionHeader,
-  Sheet,
-  Text,
-  Touchable,
-  useColors,
-} from '../../ui';
+import { Button, Card, Column, EmptyState, Row, Text, Touchable, useColors } from '../../ui';
+import { ContentSheet } from './ContentSheet';
 
 const PIE_RADIUS = 56;
 const PIE_INNER_RADIUS = 35;
-
-interface ContentSheetProps {
-  subjectId: string;
-  logs: readonly StudyLog[];
-  onClose: () => void;
-}
-
-function ContentSheet({ subjectId, logs, onClose }: ContentSheetProps) {
-  const { t } = useTranslation();
-  const { name, color } = useSubject(subjectId);
-  const totalMinutes = sumMinutes(logs);
-  return (
-    <Sheet label={name} onClose={onClose}>
-      <SectionHeader title={name}>
-        <Text variant="heading">{formatDuration(totalMinutes)}</Text>
-      </SectionHeader>
-      {splitByContent(logs).map(({ content, minutes }) => (
-        <Column key={content} gap="xs">
-          <Row>
-            <Text fill>{content || t('analysis.noContent')}</Text>
-            <Text variant="label">{formatDuration(minutes)}</Text>
-          </Row>
-          <ProgressBar segments={[{ ratio: minutes / totalMinutes, color }]} />
-        </Column>
-      ))}
-    </Sheet>
-  );
-}
+const COLLAPSED_ROW_COUNT = 6;
+/** The gaps between slices would hide a slice that is smaller than this. */
+const MIN_PERCENT_FOR_GAPS = 3;
 
 export function SubjectShareCard({ logs }: { logs: StudyLog[] }) {
   const { t } = useTranslation();
   const colors = useColors();
   const getSubject = useSubjectLookup();
   const [openSubjectId, setOpenSubjectId] = useState<string>();
+  const [rowCount, setRowCount] = useState(COLLAPSED_ROW_COUNT);
   const shares = splitBySubject(useStateFields('subjects'), logs).sort(
     (left, right) => right.minutes - left.minutes,
   );
@@ -80,7 +46,7 @@ export function SubjectShareCard({ logs }: { logs: StudyLog[] }) {
 
   return (
     <Card testID="subject-share">
-      <Row gap="lg" align={shares.length > 6 ? 'start' : 'center'}>
+      <Row gap="lg" justify="centered" wrap>
         <View accessible role="figure" aria-label={t('analysis.share.title')}>
           <PieChart
             donut
@@ -92,11 +58,13 @@ export function SubjectShareCard({ logs }: { logs: StudyLog[] }) {
             innerRadius={PIE_INNER_RADIUS}
             innerCircleColor={colors.card}
             strokeColor={colors.card}
-            strokeWidth={shares.length > 1 ? 2 : 0}
+            strokeWidth={
+              shares.length > 1 && Math.min(...percentages) >= MIN_PERCENT_FOR_GAPS ? 2 : 0
+            }
           />
         </View>
-        <Column fill>
-          {shares.map(({ subjectId, minutes }, index) => (
+        <View style={styles.legend}>
+          {shares.slice(0, rowCount).map(({ subjectId, minutes }, index) => (
             <Touchable
               key={subjectId}
               onPress={() => setOpenSubjectId(subjectId)}
@@ -104,7 +72,7 @@ export function SubjectShareCard({ logs }: { logs: StudyLog[] }) {
             >
               <SubjectDot color={getSubject(subjectId).color} />
               <Column fill>
-                <Text numberOfLines={1}>{getSubject(subjectId).name}</Text>
+                <Text>{getSubject(subjectId).name}</Text>
                 <Text variant="tiny" tone="muted">
                   {formatDuration(minutes)}
                 </Text>
@@ -112,7 +80,14 @@ export function SubjectShareCard({ logs }: { logs: StudyLog[] }) {
               <Text variant="bodyBold">{`${percentages[index] || '<1'}%`}</Text>
             </Touchable>
           ))}
-        </Column>
+          {shares.length > rowCount && (
+            <Button
+              kind="link"
+              label={t('common.showAll', { total: shares.length })}
+              onPress={() => setRowCount(Infinity)}
+            />
+          )}
+        </View>
       </Row>
       {openSubjectId !== undefined && (
         <ContentSheet
@@ -126,6 +101,8 @@ export function SubjectShareCard({ logs }: { logs: StudyLog[] }) {
 }
 
 const styles = StyleSheet.create({
+  // On a narrow phone the legend wraps below the pie.
+  legend: { flexGrow: 1, flexBasis: 160 },
   legendRow: {
     flexDirection: 'row',
     alignItems: 'center',

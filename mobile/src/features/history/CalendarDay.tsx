@@ -1,5 +1,5 @@
 import { getDayOfMonth } from '@tsumoru/domain/days';
-import type { Day } from '@tsumoru/schema';
+import type { Day, NumberRange } from '@tsumoru/schema';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@tsumoru/theme';
 import { View } from 'react-native';
 import { formatDay, formatDuration } from '../../i18n/format';
@@ -11,24 +11,24 @@ export const CELL_WIDTH = '14.28%';
 interface CalendarDayProps {
   day: Day;
   minutes: number;
-  /** The longest day of the month, which sets the scale of the shading. */
-  maxMinutes: number;
+  /** The shortest and longest studied days of the month, which set the scale of the shading. */
+  minutesRange: NumberRange;
   isOutlined: boolean;
   onPress?: (day: Day) => void;
 }
 
-function getShade(minutes: number, maxMinutes: number) {
+function getShade(minutes: number, { min, max }: NumberRange) {
   if (minutes === 0) return 'none';
-  const ratio = minutes / maxMinutes;
-  if (ratio > 0.8) return 'high';
-  return ratio > 0.45 ? 'medium' : 'low';
+  const third = (max - min) / 3;
+  if (minutes >= max - third) return 'high';
+  return minutes >= min + third ? 'medium' : 'low';
 }
 
 const TEXT_TONES = { none: 'muted', low: 'text', medium: 'text', high: 'onBrand' } as const;
 
-export function CalendarDay({ day, minutes, maxMinutes, isOutlined, onPress }: CalendarDayProps) {
+export function CalendarDay({ day, minutes, minutesRange, isOutlined, onPress }: CalendarDayProps) {
   const styles = useStyles();
-  const shade = getShade(minutes, maxMinutes);
+  const shade = getShade(minutes, minutesRange);
   const tile = (
     <View style={[styles.tile, styles[shade], isOutlined && styles.outlined]}>
       <Text

@@ -43,8 +43,8 @@ export function MonthCalendar({
     day,
     minutes: getDayMinutes(logs, day, subjectId),
   }));
-  const maxMinutes = Math.max(...days.map(({ minutes }) => minutes));
-  const studiedDayCount = days.filter(({ minutes }) => minutes > 0).length;
+  const dayTotals = days.map(({ minutes }) => minutes).filter((minutes) => minutes > 0);
+  const minutesRange = { min: Math.min(...dayTotals), max: Math.max(...dayTotals) };
   const leadingWeekdays = WEEKDAYS.slice(0, getWeekday(getMonthStart(month)) - 1);
 
   return (
@@ -57,7 +57,7 @@ export function MonthCalendar({
           <Text testID="month-summary" variant="caption" tone="muted">
             {joinDetails(
               formatDuration(sumBy(days, ({ minutes }) => minutes)),
-              t('history.daysStudied', { count: studiedDayCount }),
+              t('history.daysStudied', { count: dayTotals.length }),
             )}
           </Text>
         </Column>
@@ -82,7 +82,7 @@ export function MonthCalendar({
             key={day}
             day={day}
             minutes={minutes}
-            maxMinutes={maxMinutes}
+            minutesRange={minutesRange}
             isOutlined={day === (selectedDay ?? today)}
             onPress={day <= today ? onPressDay : undefined}
           />

@@ -41,7 +41,7 @@ export function TodayLogs() {
         {todayLogs.length > MAX_ROW_COUNT && (
           <Button
             kind="link"
-            label={t('home.showAllLogs', { total: todayLogs.length })}
+            label={t('common.showAll', { total: todayLogs.length })}
             onPress={() => navigation.navigate('History')}
           />
         )}

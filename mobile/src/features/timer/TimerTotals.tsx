@@ -3,25 +3,30 @@ import { getPendingMinutes } from '@tsumoru/domain/timer';
 import { getDayMinutes } from '@tsumoru/domain/totals';
 import { useTranslation } from 'react-i18next';
 import { Figure } from '../../components/Figure';
-import { formatDuration } from '../../i18n/format';
+import { formatDay, formatDuration } from '../../i18n/format';
 import { useStateFields } from '../../store/StoreContext';
 import { Card, Row } from '../../ui';
 import { useLiveTimer } from './useLiveTimer';
 
 export function TimerTotals() {
   const { t } = useTranslation();
-  const { logs, today } = useStateFields('logs', 'today');
+  const { logs, timer, today } = useStateFields('logs', 'timer', 'today');
   const runMinutes = useLiveTimer((run) => Math.floor(run.totalWorkMs / MINUTE_MS)) ?? 0;
-  const unloggedMinutes =
-    useLiveTimer((run) => (run.pendingLog?.date === today ? getPendingMinutes(run) : 0)) ?? 0;
+  const unloggedMinutes = useLiveTimer(getPendingMinutes) ?? 0;
+  // Past midnight, the work still counts towards the day on which it started.
+  const day = timer?.pendingLog?.date ?? today;
   return (
     <Card>
       <Row>
         <Figure align="center" label={t('timer.runTotal')} value={formatDuration(runMinutes)} />
         <Figure
           align="center"
-          label={t('timer.todayTotal')}
-          value={formatDuration(getDayMinutes(logs, today) + unloggedMinutes)}
+          label={
+            day === today
+              ? t('timer.todayTotal')
+              : t('timer.dayTotal', { date: formatDay(day, 'monthDay') })
+          }
+          value={formatDuration(getDayMinutes(logs, day) + unloggedMinutes)}
         />
       </Row>
     </Card>
