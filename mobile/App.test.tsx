@@ -31,7 +31,9 @@ async function launchApp({ records = {}, ...overrides } = {}) {
 }
 
 async function pressControl(name, role = 'button') {
-  await act(async () => fireEvent.press(screen.getAllByRole(role, { name }).at(-1)));
+  await act(async () =>
+    fireEvent.press(screen.getAllByRole(role, { name }).at(-1), { nativeEvent: {} }),
+  );
 }
 
 describe('a failed read', () => {

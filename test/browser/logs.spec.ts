@@ -71,6 +71,15 @@ test.describe('log form', () => {
     });
   }
 
+  test('going back to a subject restores its textbook and pages', async ({ app }) => {
+    await app.pressButtons('Add log');
+    await app.pickTextbook('Workbook');
+    await app.fillFields({ 'To page': '130' });
+    await app.selectRadio('Math');
+    await app.selectRadio('English');
+    await expect(app.getField('To page')).toHaveValue('130');
+  });
+
   test('a last page before the first page is refused', async ({ app }) => {
     await app.pressButtons('Add log', '30');
     await app.pickTextbook('Workbook');

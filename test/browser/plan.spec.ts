@@ -77,6 +77,13 @@ test.describe('a free student', () => {
     await expect(app.getText('8 pages a day to finish by Jan 31')).toBeVisible();
   });
 
+  test('a pace below one page a day is given in days per page', async ({ app }) => {
+    await app.pressButtons('Textbooks', /^Workbook/, 'Set a finish date');
+    await app.pickDateOrTime('Deadline', '2028-12-31');
+    await app.pressButtons('Save');
+    await expect(app.getText('1 page every 3 days')).toBeVisible();
+  });
+
   test('a second goal of the same type and subject is refused', async ({ app }) => {
     await app.pressButtons('Goals', 'Add goal', '1 h', 'Save', 'Add goal', '2 h', 'Save');
     await expect(app.getText('You already have this goal.')).toBeVisible();

@@ -45,6 +45,24 @@ test.describe('a Pomodoro run', () => {
     await expect(app.getByTestId('today-total')).toHaveText('35 min');
   });
 
+  test('keeps what was typed in the confirmation over a relaunch', async ({ app, page }) => {
+    await page.clock.fastForward('25:00');
+    await app.fillFields({ Note: 'Redo question 3' });
+    await expect.poll(async () => (await app.readDocument('timer')).pendingLog.draft).toBeDefined();
+    await app.relaunchApp();
+    await expect(app.getField('Note')).toHaveValue('Redo question 3');
+  });
+
+  test('adds the next round to minutes that were corrected before "Log later"', async ({
+    app,
+    page,
+  }) => {
+    await page.clock.fastForward('40:00');
+    await app.pressButtons('15', 'Log later', 'Start');
+    await page.clock.fastForward('25:00');
+    await expect(app.getField('Minutes')).toHaveValue('40');
+  });
+
   test('asks before discarding', async ({ app, page }) => {
     await page.clock.fastForward('10:00');
     await app.pressButtons('Stop', 'Discard');
@@ -68,6 +86,14 @@ test.describe('a Pomodoro run', () => {
     await app.pressButtons(/^Focus round finished/);
     await expect(app.getField('Minutes')).toHaveValue('25');
   });
+});
+
+test('a double tap on Start does not also press Pause', async ({ app, page }) => {
+  await app.launchWith();
+  await app.pressButtons('Timer', 'Start');
+  await page.mouse.down();
+  await page.mouse.up();
+  await expect(app.getByTestId('timer-clock')).toHaveText(/^24:5\d$/);
 });
 
 test('a stopwatch past 720 minutes prefills 720 and says why', async ({ app, page }) => {

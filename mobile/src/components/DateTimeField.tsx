@@ -18,7 +18,7 @@ interface DateTimeFieldProps extends Pick<DateTimePickerProps, 'mode' | 'minimum
   onChange: (value: string) => void;
   isClearable?: boolean;
   error?: string;
-  fill?: boolean;
+  warning?: string;
   trailing?: ReactNode;
 }
 

@@ -1,13 +1,13 @@
 import { getDefaultSubjectId, listRecentContents } from '@tsumoru/domain/logs';
 import { findRow } from '@tsumoru/domain/table';
 import { MAX_LENGTH, type Activity, type Textbook } from '@tsumoru/schema';
-import { memo, type ComponentProps } from 'react';
+import { memo, useRef, type ComponentProps } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { createTextField, optionalSelectionField, subjectField } from '../forms/fieldSchemas';
 import { FormTextField } from '../forms/FormTextField';
 import type { AppState } from '../store/state';
-import { useStateFields } from '../store/StoreContext';
+import { useAppStore, useStateFields } from '../store/StoreContext';
 import { SubjectField } from './SubjectField';
 import { TextbookField } from './TextbookField';
 
@@ -33,10 +33,21 @@ export function getActivityValues(state: AppState, activity?: Activity): Activit
   };
 }
 
-/** A textbook belongs to one subject, so changing the subject clears it. */
+/** A textbook belongs to one subject, so another subject clears it and going back restores it. */
 export const ActivitySubjectField = memo(function ActivitySubjectField() {
-  const { setValue } = useFormContext<ActivityValues>();
-  return <SubjectField onChange={() => setValue('textbookId', '')} />;
+  const store = useAppStore();
+  const { getValues, setValue } = useFormContext<ActivityValues>();
+  const clearedTextbookRef = useRef<Textbook>(undefined);
+
+  function handleChange(subjectId: string) {
+    const textbook =
+      findRow(store.getState().textbooks, getValues('textbookId')) ?? clearedTextbookRef.current;
+    const isRestored = textbook?.subjectId === subjectId;
+    clearedTextbookRef.current = isRestored ? undefined : textbook;
+    setValue('textbookId', isRestored ? textbook.id : '');
+  }
+
+  return <SubjectField onChange={handleChange} />;
 });
 
 export function ActivityTextbookField({

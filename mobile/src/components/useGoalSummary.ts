@@ -49,7 +49,8 @@ function getGoalTexts(
         progressText: formatDuration(current),
         remainingText: joinDetails(
           t('goals.toGo', { amount: formatDuration(Math.max(0, target - current)) }),
-          requiredPerDay > 0 && t('goals.perDay', { amount: formatDuration(requiredPerDay) }),
+          requiredPerDay > 0 &&
+            t('goals.perDay', { amount: formatDuration(Math.ceil(requiredPerDay)) }),
         ),
       };
     case 'standardScore':
@@ -64,13 +65,16 @@ function getGoalTexts(
       };
     case 'textbookFinish': {
       const textbook = findRow(state.textbooks, goal.textbookId);
+      const unit = textbook?.unit ?? 'page';
+      const date = formatShortDay(goal.deadline ?? state.today, state.today);
+      const daysPerUnit = Math.floor(1 / requiredPerDay);
       return {
         title: textbook ? formatTextbookTitle(textbook) : t('goals.type.textbookFinish'),
         progressText: formatProgress({ current, total: target }),
-        remainingText: t(`units.${textbook?.unit ?? 'page'}.perDay`, {
-          count: requiredPerDay,
-          date: formatShortDay(goal.deadline ?? state.today, state.today),
-        }),
+        remainingText:
+          daysPerUnit > 1
+            ? t(`units.${unit}.everyFewDays`, { days: daysPerUnit, date })
+            : t(`units.${unit}.perDay`, { count: Math.ceil(requiredPerDay), date }),
       };
     }
   }

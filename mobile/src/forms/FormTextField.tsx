@@ -18,6 +18,8 @@ interface InputProps extends Omit<TextFieldProps, 'value' | 'onChangeText' | 're
   /** Recent values, offered as chips below the field. */
   suggestions?: string[];
   onSuggestionPicked?: () => void;
+  /** Shares the width of a row equally with its siblings. */
+  fill?: boolean;
 }
 
 export function FormTextField<Values extends FieldValues, Output>({

@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { i18n } from '../i18n';
 import { confirmAction } from '../ui';
 
-export function confirmDiscardChanges(): Promise<boolean> {
+function confirmDiscardChanges(): Promise<boolean> {
   return confirmAction({
     title: i18n.t('common.discardChangesTitle'),
     message: i18n.t('common.discardChangesMessage'),
@@ -17,7 +17,7 @@ export function confirmDiscardChanges(): Promise<boolean> {
  * Asks before a changed form is left. Returns `finishForm`, which runs `commit` and closes the
  * screen without asking. Only its first call has an effect, so a double tap commits once.
  */
-export function useLeaveGuard(isDirty: boolean, closeScreen?: () => void) {
+export function useLeaveGuard(isDirty: boolean) {
   const navigation = useNavigation();
   const isFinishedRef = useRef(false);
 
@@ -32,7 +32,6 @@ export function useLeaveGuard(isDirty: boolean, closeScreen?: () => void) {
     if (isFinishedRef.current) return;
     commit();
     isFinishedRef.current = true;
-    if (closeScreen) closeScreen();
-    else navigation.goBack();
+    navigation.goBack();
   };
 }

@@ -66,6 +66,11 @@ export function formatDuration(totalMinutes: number): string {
   return i18n.t('duration.hoursAndMinutes', { hours, minutes });
 }
 
+/** The shortest form of a whole number of hours, for chips and chart axes. */
+export function formatHours(totalMinutes: number): string {
+  return i18n.t('duration.hoursCompact', { hours: totalMinutes / 60 });
+}
+
 /** At least one decimal place, and never rounded: 59.96 must not read as a target of 60. */
 export function formatStandardScore(value: number): string {
   return Number.isInteger(value) ? value.toFixed(1) : String(value);

@@ -35,6 +35,7 @@ const Tab = memo(function Tab({ name, isSelected, navigation }: TabProps) {
   const tone = isSelected ? 'brand' : 'muted';
   return (
     <Touchable
+      ignoresSecondTap
       role="tab"
       aria-selected={isSelected}
       onPress={() => navigation.navigate(name)}

@@ -1,7 +1,7 @@
 import { i18n } from '../i18n';
 import type { CloudServices } from '../services/cloud';
 import type { Services } from '../services/types';
-import { resolveSyncConflict, setAccount, signOut } from '../store/actions/account';
+import { setAccount } from '../store/actions/account';
 import { adoptDeviceReceipt, checkEntitlement } from '../store/actions/plus';
 import { createLink, updateBackupState } from '../store/backup/syncSession';
 import { syncWithCloud, type SyncScope } from '../store/backup/syncWithCloud';

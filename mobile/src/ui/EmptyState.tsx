@@ -4,6 +4,7 @@ import { Button } from './Button';
 import { IconTile, type IconComponent } from './Icon';
 import { Column } from './layout';
 import { Text } from './Text';
+import { useIsShortScreen } from './useIsShortScreen';
 
 interface EmptyStateProps {
   icon: IconComponent;
@@ -15,9 +16,10 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, action, isCompact }: EmptyStateProps) {
+  const isSmall = useIsShortScreen() || isCompact;
   return (
-    <Column align="center" gap="sm" style={isCompact ? styles.compact : styles.regular}>
-      <IconTile icon={icon} size={isCompact ? 48 : 64} />
+    <Column align="center" gap="sm" style={isSmall ? styles.compact : styles.regular}>
+      <IconTile icon={icon} size={isSmall ? 48 : 64} />
       <Text variant="heading" align="center" style={styles.title}>
         {title}
       </Text>
@@ -32,7 +34,7 @@ export function EmptyState({ icon, title, message, action, isCompact }: EmptySta
 }
 
 const styles = StyleSheet.create({
-  regular: { paddingVertical: 48 },
+  regular: { paddingVertical: spacing.xxl },
   compact: { paddingVertical: spacing.sm },
   title: { marginTop: spacing.xs },
   message: { maxWidth: 280 },

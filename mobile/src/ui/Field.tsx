@@ -12,8 +12,6 @@ export interface FieldProps {
   /** Does not block saving. Hidden while there is an error. */
   warning?: string;
   hint?: string;
-  /** Shares the width of a row equally with its siblings. */
-  fill?: boolean;
 }
 
 export function Field({
@@ -21,13 +19,12 @@ export function Field({
   error,
   warning,
   hint,
-  fill,
   children,
 }: FieldProps & { children?: ReactNode }) {
   const styles = useFieldStyles();
   const problem = error ?? warning;
   return (
-    <View style={[styles.field, fill && styles.fill]}>
+    <View style={styles.field}>
       {label !== undefined && <Text variant="label">{label}</Text>}
       {children}
       {problem !== undefined && (
@@ -46,8 +43,8 @@ export function Field({
 
 export const useFieldStyles = createThemedStyles((colors) => ({
   field: { gap: 6 },
-  fill: { flex: 1 },
   frame: {
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: FIELD_HEIGHT,

@@ -44,13 +44,7 @@ export function PickerField({
   return (
     <Field {...fieldProps}>
       <Row>
-        <View
-          style={[
-            fieldStyles.frame,
-            fieldStyles.fill,
-            error !== undefined && fieldStyles.invalidFrame,
-          ]}
-        >
+        <View style={[fieldStyles.frame, error !== undefined && fieldStyles.invalidFrame]}>
           <Touchable
             aria-label={`${label}: ${valueText ?? placeholder}`}
             onPress={handlePress}

@@ -48,7 +48,6 @@ export function TextField({
   error,
   warning,
   hint,
-  fill,
   value,
   onChangeText,
   suffix,
@@ -72,19 +71,12 @@ export function TextField({
   }
 
   return (
-    <Field
-      label={label}
-      error={hidesMessage ? undefined : error}
-      warning={warning}
-      hint={hint}
-      fill={fill}
-    >
+    <Field label={label} error={hidesMessage ? undefined : error} warning={warning} hint={hint}>
       <Row>
         {leading}
         <View
           style={[
             fieldStyles.frame,
-            fieldStyles.fill,
             focusedRevision === initial.revision && fieldStyles.focusedFrame,
             error !== undefined && fieldStyles.invalidFrame,
           ]}

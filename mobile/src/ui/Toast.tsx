@@ -42,7 +42,7 @@ function ToastCard({ id, message, detail, kind = 'success', action }: Toast) {
   return (
     <Animated.View role="status" style={[styles.toast, useMotionStyle('rise')]}>
       <Row fill gap="md" style={styles.content}>
-        {TOAST_ICONS[kind]}
+        {!action && TOAST_ICONS[kind]}
         <Column fill>
           <Text variant="bodyBold">{message}</Text>
           {detail !== undefined && (

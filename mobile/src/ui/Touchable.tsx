@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
@@ -12,20 +13,43 @@ import { useMotionStyle } from './motion';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
+const DOUBLE_TAP_MS = 400;
+const DOUBLE_TAP_DISTANCE = 16;
+
+let previousPress = { x: NaN, y: NaN, time: 0 };
+
+/** Records a press on any control, and returns whether it is the second half of a double tap. */
+function recordPress({ nativeEvent, timeStamp }: GestureResponderEvent): boolean {
+  const { x, y, time } = previousPress;
+  previousPress = { x: nativeEvent.pageX, y: nativeEvent.pageY, time: timeStamp };
+  const distance = Math.hypot(nativeEvent.pageX - x, nativeEvent.pageY - y);
+  return timeStamp - time < DOUBLE_TAP_MS && distance < DOUBLE_TAP_DISTANCE;
+}
+
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress: () => void;
+  /** For a control that appears where the previous screen's Save or Start button was. */
+  ignoresSecondTap?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
 /** The base of every control: press animation, haptic and disabled state. */
-export function Touchable({ onPress, style, disabled, ...props }: TouchableProps) {
+export function Touchable({
+  onPress,
+  ignoresSecondTap,
+  style,
+  disabled,
+  ...props
+}: TouchableProps) {
   const { playHaptic } = useServices();
   const pressMotion = useMotionStyle('press');
   // The transition is attached at the first press, because registering it slows down mounting.
   const [pressState, setPressState] = useState<'pressed' | 'released'>();
 
-  function handlePress() {
+  function handlePress(event: GestureResponderEvent) {
+    const isSecondTap = recordPress(event);
+    if (isSecondTap && ignoresSecondTap) return;
     playHaptic('press');
     onPress();
   }

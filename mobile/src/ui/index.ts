@@ -28,3 +28,4 @@ export { ToastHost } from './Toast';
 export { showToast } from './toastStore';
 export { Touchable } from './Touchable';
 export { useBackHandler } from './useBackHandler';
+export { useIsShortScreen } from './useIsShortScreen';

@@ -5,7 +5,7 @@ import { findRow } from './table';
 import { estimateFinishDay } from './textbooks';
 
 interface GoalPace {
-  /** Minutes, pages or chapters needed on each remaining day, including today. */
+  /** Minutes, pages or chapters needed on each remaining day, including today. Not rounded. */
   requiredPerDay: number;
   isOnTrack: boolean;
 }
@@ -19,7 +19,7 @@ export function getGoalPace(data: GoalTables, goal: Goal, today: Day): GoalPace 
     const elapsedDayCount = countDaysBetween(firstDay, today);
     const remainingDayCount = Math.max(1, countDaysBetween(today, lastDay) + 1);
     return {
-      requiredPerDay: Math.ceil((target - value) / remainingDayCount),
+      requiredPerDay: (target - value) / remainingDayCount,
       isOnTrack: value * (elapsedDayCount + remainingDayCount) >= target * elapsedDayCount,
     };
   }

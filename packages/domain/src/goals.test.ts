@@ -109,9 +109,9 @@ describe('textbook goal', () => {
     expect(getStatusOn(TODAY, { ...goal, deadline: '2027-01-06' }, finished)).toBe('expired');
   });
 
-  test('rounds the pages per day up', () => {
+  test('spreads the remaining pages over the days through the deadline', () => {
     const textbooks = [buildTextbook({ id: 'book', current: 188, total: 400 })];
-    expect(getPace(goal, { textbooks }).requiredPerDay).toBe(9);
+    expect(getPace(goal, { textbooks }).requiredPerDay).toBe(212 / 25);
   });
 });
 

@@ -31,6 +31,8 @@ const pendingLogSchema = z.object({
   date: daySchema,
   startTime: timeOfDaySchema,
   workMs: z.int().min(0),
+  /** Unvalidated text of the confirmation's edited fields, by field name. */
+  draft: z.record(z.string(), z.string()).optional(),
 });
 
 export const timerRunSchema = z.object({

@@ -1,4 +1,4 @@
-import { addDays, MINUTES_PER_DAY } from '@tsumoru/domain/days';
+import { addDays, getLocalTime, MINUTES_PER_DAY } from '@tsumoru/domain/days';
 import { parseNumber } from '@tsumoru/domain/input';
 import { getNextPage } from '@tsumoru/domain/textbooks';
 import { listDayLogs, sumMinutes } from '@tsumoru/domain/totals';
@@ -65,8 +65,33 @@ function LogDateField() {
   );
 }
 
+function LogStartTimeField() {
+  const { t } = useTranslation();
+  const { control } = useFormContext<LogFormValues>();
+  const [date, startTime] = useWatch({ control, name: ['date', 'startTime'] });
+  const isInFuture = useAppState(
+    ({ today, now }) => date === today && startTime > getLocalTime(now),
+  );
+  return (
+    <FormDateTimeField
+      control={control}
+      name="startTime"
+      mode="time"
+      label={t('logs.startTime')}
+      warning={isInFuture ? t('logs.futureTime') : undefined}
+      isClearable
+    />
+  );
+}
+
+interface LogFieldsProps {
+  logId: string;
+  /** Moves the subject below the minutes and pages, which are then on the first screen. */
+  isSubjectKnown: boolean;
+}
+
 /** The fields of both the log form and the timer's confirmation. */
-export const LogFields = memo(function LogFields({ logId }: { logId: string }) {
+export const LogFields = memo(function LogFields({ logId, isSubjectKnown }: LogFieldsProps) {
   const { t } = useTranslation();
   const { control, setValue } = useFormContext<LogFormValues>();
 
@@ -77,19 +102,14 @@ export const LogFields = memo(function LogFields({ logId }: { logId: string }) {
 
   return (
     <>
-      <ActivitySubjectField />
+      {!isSubjectKnown && <ActivitySubjectField />}
       <LogMinutesField logId={logId} />
       <ActivityContentField />
       <ActivityTextbookField onChange={prefillPages} />
       <PagesCard />
+      {isSubjectKnown && <ActivitySubjectField />}
       <LogDateField />
-      <FormDateTimeField
-        control={control}
-        name="startTime"
-        mode="time"
-        label={t('logs.startTime')}
-        isClearable
-      />
+      <LogStartTimeField />
       <FormTextField
         control={control}
         name="note"

@@ -70,7 +70,7 @@ export function LogFormScreen({ route: { params = {} } }: ScreenProps<'LogForm'>
             </Text>
           </Row>
         )}
-        <LogFields logId={id} />
+        <LogFields logId={id} isSubjectKnown={params.activity !== undefined} />
       </FormScreen>
     </FormProvider>
   );

@@ -1,6 +1,6 @@
 import { findProgressRollback } from '@tsumoru/domain/textbooks';
 import type { StudyLog } from '@tsumoru/schema';
-import { formatPage, formatTextbookTitle } from '../../components/textbookText';
+import { formatTextbookTitle } from '../../components/textbookText';
 import { i18n } from '../../i18n';
 import { commitLog, deleteLog, rollBackProgress } from '../../store/actions/logs';
 import type { AppStore } from '../../store/createAppStore';
@@ -15,7 +15,7 @@ export async function offerProgressRollback(store: AppStore, previousLog: StudyL
     title: i18n.t('logs.rollback.title'),
     message: i18n.t('logs.rollback.message', {
       title: formatTextbookTitle(textbook),
-      current: formatPage(textbook.current, textbook.unit),
+      current: `${textbook.current}/${textbook.total}`,
       target: `${page}/${textbook.total}`,
     }),
     confirmLabel: i18n.t('logs.rollback.confirm'),

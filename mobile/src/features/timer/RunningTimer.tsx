@@ -7,7 +7,7 @@ import { StatusBar, StyleSheet } from 'react-native';
 import { useActivityDisplay } from '../../components/ActivityRow';
 import { SubjectDot } from '../../components/SubjectDot';
 import { joinDetails } from '../../i18n/format';
-import { Column, Row, Screen, ScreenHeader, Text, ThemeContext } from '../../ui';
+import { Column, Row, Screen, ScreenHeader, Text, ThemeContext, useIsShortScreen } from '../../ui';
 import { RoundIndicator } from './RoundIndicator';
 import { TimerControls } from './TimerControls';
 import { TimerDial } from './TimerDial';
@@ -22,6 +22,7 @@ export function RunningTimer({ run, onStopped }: { run: TimerRun; onStopped: () 
     subtitle,
     textbook && nextPage !== undefined && t(`units.${textbook.unit}.next`, { page: nextPage }),
   );
+  const lineCount = useIsShortScreen() ? 1 : 2;
   const isPomodoro = run.mode === 'pomodoro';
   const heading = isPomodoro
     ? t('timer.round', { round: getRoundInCycle(run), total: run.settings.roundsBeforeLong })
@@ -41,12 +42,12 @@ export function RunningTimer({ run, onStopped }: { run: TimerRun; onStopped: () 
               <Text variant={title === subject.name ? 'title' : 'bodyBold'}>{subject.name}</Text>
             </Row>
             {title !== subject.name && (
-              <Text variant="title" align="center" numberOfLines={2}>
+              <Text variant="title" align="center" numberOfLines={lineCount}>
                 {title}
               </Text>
             )}
             {details !== '' && (
-              <Text variant="caption" tone="muted" align="center" numberOfLines={2}>
+              <Text variant="caption" tone="muted" align="center" numberOfLines={lineCount}>
                 {details}
               </Text>
             )}

@@ -2,6 +2,7 @@ import { canDeferLog, getOfferedMinutes, getPendingMinutes } from '@tsumoru/doma
 import { formatTimerClock } from '@tsumoru/domain/timerClock';
 import { RANGES, type Draft, type PendingLog, type StudyLog, type TimerRun } from '@tsumoru/schema';
 import Coffee from 'lucide-react-native/icons/coffee';
+import { useEffect } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { LogFields } from '../../components/logForm/LogFields';
@@ -11,10 +12,14 @@ import {
   type LogFormValues,
 } from '../../components/logForm/logFormSchema';
 import { showLogSavedToast } from '../../components/logForm/showLogSavedToast';
-import { confirmDiscardChanges, useLeaveGuard } from '../../forms/useLeaveGuard';
 import { useSchemaForm } from '../../forms/useSchemaForm';
 import { formatDuration, joinDetails } from '../../i18n/format';
-import { dispatchTimerEvent, saveTimerLog } from '../../store/actions/timer';
+import {
+  deferTimerLog,
+  dispatchTimerEvent,
+  saveConfirmationDraft,
+  saveTimerLog,
+} from '../../store/actions/timer';
 import { useAppStore, useInitialState, useToday } from '../../store/StoreContext';
 import { Badge, Banner, Button, confirmAction, KeyboardScreen, Row, ScreenHeader } from '../../ui';
 import { getPhaseLabel } from './timerText';
@@ -42,7 +47,10 @@ export function TimerConfirmation({ run, pendingLog, onResolved }: TimerConfirma
   const { activity } = run;
   const measuredDuration = formatDuration(getPendingMinutes(run));
 
-  const { form, formContext, submitForm } = useSchemaForm(
+  const measuredValues = useInitialState((state) =>
+    getLogFormValues(state, activity, { ...pendingLog, minutes: getOfferedMinutes(run) }),
+  );
+  const { formContext, submitForm } = useSchemaForm(
     (values: LogFormValues) =>
       createLogFormSchema(store.getState(), values, {
         id: pendingLog.id,
@@ -50,19 +58,26 @@ export function TimerConfirmation({ run, pendingLog, onResolved }: TimerConfirma
         source: 'timer',
         createdAt: store.now(),
       }),
-    useInitialState((state) =>
-      getLogFormValues(state, activity, { ...pendingLog, minutes: getOfferedMinutes(run) }),
-    ),
+    { ...measuredValues, ...pendingLog.draft },
   );
-  const { isDirty } = form.formState;
-  const finishForm = useLeaveGuard(isDirty, onResolved);
+
+  useEffect(() => {
+    function saveDraft({ values }: { values: LogFormValues }) {
+      const fieldNames = Object.keys(values) as (keyof LogFormValues)[];
+      const editedNames = fieldNames.filter((name) => values[name] !== measuredValues[name]);
+      saveConfirmationDraft(
+        store,
+        editedNames.map((name) => [name, values[name]]),
+      );
+    }
+    return formContext.subscribe({ formState: { values: true }, callback: saveDraft });
+  }, [formContext, measuredValues, store]);
 
   function saveLog(log: Draft<StudyLog>) {
-    finishForm(() => {
-      saveTimerLog(store, log);
-      // While the cycle continues, a toast would cover the timer's controls.
-      if (run.phase === 'stopped') showLogSavedToast(log, today);
-    });
+    saveTimerLog(store, log);
+    // While the cycle continues, a toast would cover the timer's controls.
+    if (run.phase === 'stopped') showLogSavedToast(log, today);
+    onResolved();
   }
 
   async function discardLog() {
@@ -72,12 +87,9 @@ export function TimerConfirmation({ run, pendingLog, onResolved }: TimerConfirma
       confirmLabel: t('common.discard'),
       isDestructive: true,
     });
-    if (isConfirmed) finishForm(() => dispatchTimerEvent(store, { type: 'resolveLog' }));
-  }
-
-  async function deferLog() {
-    if (!isDirty || (await confirmDiscardChanges()))
-      dispatchTimerEvent(store, { type: 'deferLog' });
+    if (!isConfirmed) return;
+    dispatchTimerEvent(store, { type: 'resolveLog' });
+    onResolved();
   }
 
   const discardButton = (
@@ -97,7 +109,7 @@ export function TimerConfirmation({ run, pendingLog, onResolved }: TimerConfirma
                 fill
                 kind="tinted"
                 label={t('timer.logLater')}
-                onPress={() => void deferLog()}
+                onPress={() => deferTimerLog(store)}
               />
             )}
             <Button fill label={t('common.save')} onPress={() => submitForm(saveLog)} />
@@ -111,7 +123,7 @@ export function TimerConfirmation({ run, pendingLog, onResolved }: TimerConfirma
             message={t('timer.cappedMessage', { max: RANGES.logMinutes.max })}
           />
         )}
-        <LogFields logId={pendingLog.id} />
+        <LogFields logId={pendingLog.id} isSubjectKnown />
       </KeyboardScreen>
     </FormProvider>
   );

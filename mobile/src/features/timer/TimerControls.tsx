@@ -22,7 +22,7 @@ interface ControlProps {
 function Control({ label, icon, isPrimary, onPress }: ControlProps) {
   const styles = useStyles();
   return (
-    <Touchable onPress={onPress} style={styles.control}>
+    <Touchable ignoresSecondTap onPress={onPress} style={styles.control}>
       <View style={[styles.circle, isPrimary && styles.primaryCircle]}>
         <Icon
           icon={icon}

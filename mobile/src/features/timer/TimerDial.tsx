@@ -9,7 +9,10 @@ import { Text, useColors } from '../../ui';
 import { getPhaseLabel } from './timerText';
 import { useLiveTimer } from './useLiveTimer';
 
-const MIN_SIZE = 224;
+const MIN_SIZE = 180;
+/** The height of everything else on the running timer's screen. */
+const SURROUNDING_HEIGHT = 390;
+const MIN_SIZE_FOR_LARGE_CLOCK = 240;
 const MAX_SIZE = 292;
 const STROKE_WIDTH = 14;
 const STOPWATCH_LAP_MS = 60 * MINUTE_MS;
@@ -55,11 +58,11 @@ function Ring({ size, color }: { size: number; color: string }) {
   );
 }
 
-function Clock() {
+function Clock({ isSmall }: { isSmall: boolean }) {
   const text = useLiveTimer(formatTimerClock) ?? '';
   const hasHours = text.length > '00:00'.length;
   return (
-    <Text testID="timer-clock" role="timer" variant={hasHours ? 'total' : 'clock'}>
+    <Text testID="timer-clock" role="timer" variant={hasHours || isSmall ? 'total' : 'clock'}>
       {text}
     </Text>
   );
@@ -68,14 +71,14 @@ function Clock() {
 export function TimerDial({ run, color }: { run: TimerRun; color: string }) {
   const colors = useColors();
   const { width, height } = useWindowDimensions();
-  const size = Math.max(MIN_SIZE, Math.min(MAX_SIZE, width * 0.76, height * 0.36));
+  const size = Math.max(MIN_SIZE, Math.min(MAX_SIZE, width * 0.76, height - SURROUNDING_HEIGHT));
   return (
     <View style={[styles.dial, { width: size, height: size }]}>
       <Ring size={size} color={isRunning(run) ? color : colors.muted} />
       <Text variant="overline" tone="muted">
         {getPhaseLabel(run)}
       </Text>
-      <Clock />
+      <Clock isSmall={size < MIN_SIZE_FOR_LARGE_CLOCK} />
       <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.3}>
         {getCaption(run)}
       </Text>

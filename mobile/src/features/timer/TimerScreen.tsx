@@ -17,7 +17,7 @@ export function TimerScreen({ navigation, route }: ScreenProps<'Timer'>) {
     if (nextActivity) {
       navigation.setParams({ nextActivity: undefined });
       startRun(store, getQuickSetup(store.getState(), nextActivity));
-    } else {
+    } else if (navigation.isFocused()) {
       setIsClosing(true);
       navigation.goBack();
     }

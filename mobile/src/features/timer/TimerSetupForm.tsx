@@ -16,6 +16,7 @@ import {
   TIMER_SETTING_NAMES,
   TimerSettingsFields,
 } from '../../components/TimerSettingsFields';
+import { useLeaveGuard } from '../../forms/useLeaveGuard';
 import { useSchemaForm } from '../../forms/useSchemaForm';
 import { updatePreferences } from '../../store/actions/settings';
 import { startRun } from '../../store/actions/timer';
@@ -67,6 +68,7 @@ export function TimerSetupForm() {
       ...getTimerSettingsValues(defaultSettings),
     },
   );
+  useLeaveGuard(form.formState.dirtyFields.content === true);
   const showsLengthsSummary = mode === 'pomodoro' && !isEditingLengths;
   const editLengths = () => setIsEditingLengths(true);
 

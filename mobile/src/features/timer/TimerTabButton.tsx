@@ -42,6 +42,7 @@ export const TimerTabButton = memo(function TimerTabButton() {
   const run = useAppState((state) => state.timer);
   return (
     <Touchable
+      ignoresSecondTap
       aria-label={t('timer.title')}
       accessibilityHint={run ? getPhaseLabel(run) : undefined}
       onPress={() => navigation.navigate('Timer')}

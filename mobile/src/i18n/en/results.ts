@@ -28,6 +28,7 @@ export const tests = {
     targetStandardScore: 'Target standard score',
     grade: 'Grade or rank',
   },
+  pointsFormat: 'Use digits only, such as 85 or 72.5.',
   maxScoreZero: 'Enter a number above 0.',
   aboveMaxScore: 'Enter a number from 0 to {{maxScore}}, the max score.',
   unusualStandardScore: 'Standard scores are usually {{min}} to {{max}}. You can still save this.',

@@ -139,7 +139,7 @@ export const notifications = {
   },
   breakEnd: {
     title: '休憩終了',
-    body: '準備ができたら次のラウンドを始めましょう。',
+    body: '準備ができたら次のセットを始めましょう。',
   },
   reminder: {
     title: '勉強の時間です',

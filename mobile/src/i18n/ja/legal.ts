@@ -21,7 +21,7 @@ export const legal = {
     },
   },
   privacy: {
-    title: 'プライバシー',
+    title: 'プライバシーポリシー',
     sections: {
       device: {
         heading: '端末に保存する情報',

@@ -28,6 +28,7 @@ export const tests = {
     targetStandardScore: '目標偏差値',
     grade: '評定・順位',
   },
+  pointsFormat: '「85」「72.5」のように数字だけで入力してください。',
   maxScoreZero: '0より大きい数を入力してください。',
   aboveMaxScore: '0〜{{maxScore}}（満点）で入力してください。',
   unusualStandardScore: '偏差値は通常{{min}}〜{{max}}です。このまま保存もできます。',
@@ -58,7 +59,7 @@ export const tests = {
 export const analysis = {
   period: '期間',
   total: '合計 {{duration}}',
-  weeklyAverage: '週平均',
+  weeklyAverage: '7日間の平均',
   perDay: '1日あたり\n{{range}}',
   bestDay: 'いちばん勉強した日',
   scores: '成績の推移',

@@ -1,4 +1,6 @@
 import { getProfile } from '@tsumoru/domain/data';
+import { MINUTE_MS } from '@tsumoru/domain/days';
+import { parseNumber } from '@tsumoru/domain/input';
 import { saveLog, toActivity } from '@tsumoru/domain/logs';
 import {
   advanceTimer,
@@ -8,10 +10,20 @@ import {
   type TimerSetup,
 } from '@tsumoru/domain/timer';
 import { compensateClockJump } from '@tsumoru/domain/timerClock';
-import type { Activity, Draft, StudyLog, TimerRun } from '@tsumoru/schema';
+import {
+  recordSchemas,
+  type Activity,
+  type Draft,
+  type PendingLog,
+  type StudyLog,
+  type TimerRun,
+} from '@tsumoru/schema';
 import type { AppStore } from '../createAppStore';
 import { createId } from '../createId';
 import type { AppState } from '../state';
+
+/** Above every field's limit. It stops a huge paste from making the stored timer unreadable. */
+const MAX_DRAFT_LENGTH = 5000;
 
 function readTimer(store: AppStore): { run: TimerRun | null; now: number } {
   const { timer } = store.getState();
@@ -50,6 +62,33 @@ export function tickTimer(store: AppStore): TimerRun | null {
 /** Stores the time counted so far, so a clock change while the app is closed cannot erase it. */
 export function checkpointTimer(store: AppStore): void {
   store.commit({ documents: { timer: tickTimer(store) } });
+}
+
+function updatePendingLog(store: AppStore, fields: Partial<PendingLog>): void {
+  const { timer } = store.getState();
+  if (!timer?.pendingLog) return;
+  store.commit({
+    documents: { timer: { ...timer, pendingLog: { ...timer.pendingLog, ...fields } } },
+  });
+}
+
+/** Keeps what was typed in the confirmation through a relaunch or "Log later". */
+export function saveConfirmationDraft(
+  store: AppStore,
+  editedFields: [name: string, text: string][],
+): void {
+  const draft = Object.fromEntries(
+    editedFields.map(([name, text]) => [name, text.slice(0, MAX_DRAFT_LENGTH)]),
+  );
+  updatePendingLog(store, { draft });
+}
+
+/** Corrected minutes replace the measured time, so that the next round adds to them. */
+export function deferTimerLog(store: AppStore): void {
+  const { minutes: minutesText = '', ...draft } = store.getState().timer?.pendingLog?.draft ?? {};
+  const minutes = recordSchemas.logs.shape.minutes.safeParse(parseNumber(minutesText)).data;
+  updatePendingLog(store, minutes ? { draft, workMs: minutes * MINUTE_MS } : { draft });
+  dispatchTimerEvent(store, { type: 'deferLog' });
 }
 
 /** Saves the log and closes its confirmation in one change, so it cannot be saved twice. */
