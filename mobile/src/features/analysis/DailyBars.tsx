@@ -1,10 +1,9 @@
 import type { DaySummary } from '@tsumoru/domain/analysis';
 import { createMinutesAxis } from '@tsumoru/domain/axis';
 import type { Day } from '@tsumoru/schema';
-import { useTranslation } from 'react-i18next';
 import { BarChart } from 'react-native-gifted-charts';
 import { useSubjectLookup } from '../../components/useSubjectLookup';
-import { formatDay, formatDuration } from '../../i18n/format';
+import { formatDay, formatDuration, formatHours } from '../../i18n/format';
 import { ChartFrame } from './ChartFrame';
 import { PLOT_HEIGHT, useChartLayout } from './useChartLayout';
 
@@ -20,12 +19,9 @@ interface DailyBarsProps {
 }
 
 export function DailyBars({ days, selectedDay, onSelectDay }: DailyBarsProps) {
-  const { t } = useTranslation();
   const getSubject = useSubjectLookup();
   const axis = createMinutesAxis(Math.max(...days.map((day) => day.minutes)));
-  const { columnWidth, chartProps } = useChartLayout(days.length, axis, (minutes) =>
-    t('duration.hoursCompact', { hours: minutes / 60 }),
-  );
+  const { columnWidth, chartProps } = useChartLayout(days.length, axis, formatHours);
   const barWidth = columnWidth * BAR_WIDTH_RATIO;
   const isWeek = days.length === 7;
 

@@ -27,17 +27,21 @@ export function ScoreLines({ points, target, axis, getColor, formatValue }: Scor
   const [selectedId, setSelectedId] = useState<string>();
   const selected = points.find((point) => point.resultId === selectedId);
 
-  function createDataPoint({ value }: ScorePoint) {
+  function createDataPoint({ value }: ScorePoint, index: number) {
     const text = formatValue(value);
-    // A label goes below its point if the top of the chart or the target line would cross it.
+    // A label goes below its point if the top of the chart or a line would cross it.
     const labelTop = value + ((axis.max - axis.min) * VALUE_LABEL_HEIGHT) / PLOT_HEIGHT;
     const isObstructed =
       labelTop > axis.max || (target !== undefined && target > value && target < labelTop);
+    const isValley = [points[index - 1], points[index + 1]].every(
+      (neighbor) => neighbor && neighbor.value > value,
+    );
+    const hasSpaceBelow = value - axis.min > labelTop - value;
     return {
       value: value - axis.min,
       dataPointText: text,
       textShiftX: POINT_RADIUS - (text.length * VALUE_GLYPH_WIDTH) / 2,
-      textShiftY: isObstructed ? 20 : -7,
+      textShiftY: isObstructed || (isValley && hasSpaceBelow) ? 20 : -7,
     };
   }
 
@@ -45,8 +49,8 @@ export function ScoreLines({ points, target, axis, getColor, formatValue }: Scor
   function createSeries(seriesKey: string): DataSet {
     const isMember = (point: ScorePoint) => point.seriesKey === seriesKey;
     return {
-      data: points.map((point) =>
-        isMember(point) ? createDataPoint(point) : { hideDataPoint: true },
+      data: points.map((point, index) =>
+        isMember(point) ? createDataPoint(point, index) : { hideDataPoint: true },
       ),
       startIndex: points.findIndex(isMember),
       endIndex: points.findLastIndex(isMember),

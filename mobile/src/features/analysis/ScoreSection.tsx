@@ -14,6 +14,11 @@ export const ScoreSection = memo(function ScoreSection() {
   const subjects = listScoredSubjects(data);
   const [chosenId, setChosenId] = useState<string>();
   const subjectId = (subjects.find(({ id }) => id === chosenId) ?? subjects[0])?.id ?? '';
+  // An empty chart goes last.
+  const trends = METRICS.map((metric) => ({
+    metric,
+    ...getScoreTrend(data, subjectId, metric),
+  })).sort((left, right) => Math.sign(right.points.length) - Math.sign(left.points.length));
 
   return (
     <>
@@ -23,12 +28,12 @@ export const ScoreSection = memo(function ScoreSection() {
           <SubjectChips subjects={subjects} selectedId={subjectId} onSelect={setChosenId} />
         </ChipScroller>
       )}
-      {METRICS.map((metric) => (
+      {trends.map(({ metric, ...trend }) => (
         <ScoreTrendCard
           key={`${subjectId}/${metric}`}
           subjectId={subjectId}
           metric={metric}
-          {...getScoreTrend(data, subjectId, metric)}
+          {...trend}
         />
       ))}
     </>

@@ -31,32 +31,32 @@ export function GoalCard({ goal }: { goal: Goal }) {
           tone={goal.status === 'achieved' ? 'success' : 'brand'}
         />
         <Column fill>
-          <Text variant="bodyBold">{title}</Text>
+          <Text variant="bodyBold" numberOfLines={2}>
+            {title}
+          </Text>
           {details !== '' && (
             <Text variant="caption" tone="muted">
               {details}
             </Text>
           )}
         </Column>
-        <Badge label={t(`goals.status.${goal.status}`)} tone={STATUS_TONES[goal.status]} />
       </Row>
       <ProgressBar
         segments={[
           { ratio, color: goal.status === 'expired' ? colors.muted : (color ?? colors.brand) },
         ]}
       />
-      {goal.status === 'active' && (
-        <Row align="start">
-          <Text variant="caption" fill>
-            {remainingText}
-          </Text>
+      <Row>
+        <Column fill>
+          {goal.status === 'active' && <Text variant="caption">{remainingText}</Text>}
           {paceBadge && (
             <Text variant="label" tone={paceBadge.tone}>
               {paceBadge.label}
             </Text>
           )}
-        </Row>
-      )}
+        </Column>
+        <Badge label={t(`goals.status.${goal.status}`)} tone={STATUS_TONES[goal.status]} />
+      </Row>
     </CardButton>
   );
 }

@@ -14,7 +14,7 @@ import { FormScreen } from '../../forms/FormScreen';
 import { FormTextField } from '../../forms/FormTextField';
 import { useLeaveGuard } from '../../forms/useLeaveGuard';
 import { useSchemaForm } from '../../forms/useSchemaForm';
-import { formatDuration } from '../../i18n/format';
+import { formatHours } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routes';
 import { deleteGoal, saveGoal } from '../../store/actions/goals';
 import { createId } from '../../store/createId';
@@ -53,7 +53,7 @@ function TargetFields({ type }: { type: Goal['type'] }) {
     <>
       <MinutesField
         label={t('goals.targetMinutes')}
-        formatPreset={formatDuration}
+        formatPreset={formatHours}
         {...MINUTES_GOALS[type]}
       />
       <SubjectField allLabel={t('goals.allSubjects')} />

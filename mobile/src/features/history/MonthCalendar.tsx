@@ -88,12 +88,14 @@ export function MonthCalendar({
           />
         ))}
       </View>
-      <Row gap="xs">
-        <Icon icon={Flame} size={15} tone="warning" />
-        <Text testID="best-streak" variant="label" tone="warning">
-          {t('history.bestStreak', { count: bestStreak })}
-        </Text>
-      </Row>
+      {bestStreak > 0 && (
+        <Row gap="xs">
+          <Icon icon={Flame} size={15} tone="warning" />
+          <Text testID="best-streak" variant="label" tone="warning">
+            {t('history.bestStreak', { count: bestStreak })}
+          </Text>
+        </Row>
+      )}
     </Card>
   );
 }

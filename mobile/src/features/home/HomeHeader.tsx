@@ -35,7 +35,7 @@ export function HomeHeader() {
         testID="streak"
         icon={Flame}
         tone={streak > 0 ? 'warning' : 'muted'}
-        label={t(isNarrow ? 'common.dayCount' : 'home.streak', { count: streak })}
+        label={t(isNarrow ? 'home.shortStreak' : 'home.streak', { count: streak })}
       />
       <IconButton
         icon={Settings}

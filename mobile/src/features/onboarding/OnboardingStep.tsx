@@ -11,6 +11,7 @@ import {
   Row,
   Text,
   useBackHandler,
+  useIsShortScreen,
 } from '../../ui';
 
 const STEP_NUMBERS = [1, 2, 3];
@@ -42,6 +43,7 @@ export function OnboardingStep({
 }: OnboardingStepProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isShortScreen = useIsShortScreen();
   const header = (
     <Row gap="md" style={styles.header}>
       {onBack && <BackButton onBack={onBack} />}
@@ -60,9 +62,9 @@ export function OnboardingStep({
 
   return (
     <KeyboardScreen header={header} footer={footer}>
-      {illustration}
+      {!isShortScreen && illustration}
       <Column gap="sm" style={styles.introduction}>
-        <Text role="heading" variant="display">
+        <Text role="heading" variant={isShortScreen ? 'title' : 'display'}>
           {title}
         </Text>
         <Text tone="muted">{message}</Text>

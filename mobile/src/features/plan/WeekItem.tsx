@@ -3,6 +3,7 @@ import type { PlanItem } from '@tsumoru/schema';
 import { applyOpacity, MIN_TOUCH_SIZE, radii, spacing } from '@tsumoru/theme';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useActivityDisplay } from '../../components/ActivityRow';
 import { PlanItemCheckbox, useLoggedMinutes } from '../../components/PlanItemRow';
@@ -17,6 +18,7 @@ export const WeekItem = memo(function WeekItem({
   item: PlanItem;
   isLifted?: boolean;
 }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const { subject, title } = useActivityDisplay(item);
@@ -43,7 +45,10 @@ export const WeekItem = memo(function WeekItem({
           {item.ruleId !== undefined && <Icon icon={Repeat} size={13} tone="muted" />}
           <SubjectDot color={subject.color} />
           <Text variant="caption" tone="muted">
-            {joinDetails(title !== subject.name && subject.name, minutesText)}
+            {joinDetails(
+              title !== subject.name && subject.name,
+              t('plan.weekMinutes', { minutes: minutesText }),
+            )}
           </Text>
         </Row>
       </Touchable>

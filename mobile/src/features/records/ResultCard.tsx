@@ -23,7 +23,7 @@ function StandardScoreLine({ test, result }: ResultCardProps) {
   const goal = findGoal(data, { type: 'standardScore', subjectId });
   const target = goal?.targetValue ?? (score === undefined ? targetScore : undefined);
   return (
-    <Row align="baseline" wrap>
+    <Column>
       <Text variant="label">
         {t('goals.title.standardScore', { target: formatStandardScore(standardScore) })}
       </Text>
@@ -34,7 +34,7 @@ function StandardScoreLine({ test, result }: ResultCardProps) {
           target !== undefined && t('tests.targetValue', { target }),
         )}
       </Text>
-    </Row>
+    </Column>
   );
 }
 
@@ -74,17 +74,21 @@ export function ResultCard({ test, result }: ResultCardProps) {
             markerRatio={target === undefined ? undefined : target / maxScore}
           />
         )}
-        {(grade !== undefined || target !== undefined) && (
+        {(standardScore ?? grade ?? target) !== undefined && (
           <Row align="start">
-            <Text variant="caption" tone="muted" fill>
-              {grade && t('tests.gradeValue', { grade })}
-            </Text>
+            <Column fill gap="xxs">
+              <StandardScoreLine test={test} result={result} />
+              {grade !== undefined && (
+                <Text variant="caption" tone="muted">
+                  {t('tests.gradeValue', { grade })}
+                </Text>
+              )}
+            </Column>
             <Text variant="caption" tone="muted">
               {target !== undefined && t('tests.targetValue', { target })}
             </Text>
           </Row>
         )}
-        <StandardScoreLine test={test} result={result} />
       </Column>
     </Card>
   );

@@ -69,6 +69,18 @@ export function TestFormScreen({ route: { params = {} } }: ScreenProps<'TestForm
       finishForm(() => removeTest(store, id));
   }
 
+  // A school's own test rarely needs an organizer, so there the scores come first.
+  const isRegular = type.value === 'regular';
+  const organizerField = (
+    <FormTextField
+      control={control}
+      name="organizer"
+      label={t(type.value === 'pastPaper' ? 'tests.school' : 'tests.organizer')}
+      suggestions={recentOrganizers}
+      onSuggestionPicked={prefillRows}
+    />
+  );
+
   return (
     <FormProvider {...formContext}>
       <FormScreen
@@ -93,13 +105,7 @@ export function TestFormScreen({ route: { params = {} } }: ScreenProps<'TestForm
           onSubmitEditing={focusFirstScore}
         />
         <FormDateTimeField control={control} name="date" mode="date" label={t('common.date')} />
-        <FormTextField
-          control={control}
-          name="organizer"
-          label={t(type.value === 'pastPaper' ? 'tests.school' : 'tests.organizer')}
-          suggestions={recentOrganizers}
-          onSuggestionPicked={prefillRows}
-        />
+        {!isRegular && organizerField}
         {type.value === 'pastPaper' && (
           <FormTextField
             control={control}
@@ -109,6 +115,7 @@ export function TestFormScreen({ route: { params = {} } }: ScreenProps<'TestForm
           />
         )}
         <ResultRows />
+        {isRegular && organizerField}
         <FormTextField control={control} name="note" label={t('common.note')} multiline />
       </FormScreen>
     </FormProvider>

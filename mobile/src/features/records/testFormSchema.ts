@@ -1,3 +1,4 @@
+import { parseNumber } from '@tsumoru/domain/input';
 import { MAX_LENGTH, RANGES, TEST_TYPES, type Test } from '@tsumoru/schema';
 import * as z from 'zod';
 import {
@@ -12,14 +13,20 @@ import { i18n } from '../../i18n';
 import type { TestInput } from '../../store/actions/tests';
 import type { ResultRowValues, TestFormValues } from './testFormValues';
 
+/** Its upper limit is the row's max score, which the row's schema checks. */
+const pointsField = z
+  .string()
+  .transform(parseNumber)
+  .refine((points) => !Number.isNaN(points), { error: () => i18n.t('tests.pointsFormat') });
+
 const includedRowSchema = z
   .object({
     isIncluded: z.literal(true),
     id: z.string(),
     subjectId: z.string(),
-    score: createOptionalNumberField('decimal', RANGES.score),
+    score: pointsField,
     maxScore: createNumberField('decimal', RANGES.score),
-    targetScore: createOptionalNumberField('decimal', RANGES.score),
+    targetScore: pointsField,
     standardScore: createOptionalNumberField('decimal', RANGES.standardScore),
     targetStandardScore: createOptionalNumberField('decimal', RANGES.targetStandardScore),
     grade: createOptionalTextField(MAX_LENGTH.grade),

@@ -42,7 +42,7 @@ export function TextbookSummary({ textbook, logs, onOpenPass }: TextbookSummaryP
         <Row gap="lg">
           <TextbookCover subjectId={textbook.subjectId} height={72} />
           <Column fill gap="xxs">
-            <Text variant="figure">{formatTextbookTitle(textbook)}</Text>
+            <Text variant="heading">{formatTextbookTitle(textbook)}</Text>
             <Text variant="caption" tone="muted">
               {subject.name}
             </Text>

@@ -23,6 +23,7 @@ export function createTextbookFormSchema(highestLoggedPage: number) {
     })
     .superRefine(({ total, current, unit }, context) => {
       if (total < current) {
+        addFieldError(context, 'current', i18n.t('validation.integer', { min: 0, max: total }));
         addFieldError(context, 'total', i18n.t('textbooks.totalBelowCurrent', { current }));
       }
       if (current < highestLoggedPage) {
