@@ -130,7 +130,7 @@ export class AppDriver {
     await this.pressButtons('Settings', /^Tsumoru Plus/);
     await this.selectRadio(planName);
     await this.pressButtons('Get Plus');
-    await expect(this.getByTestId('plus-status')).toContainText('Active');
+    await this.getByTestId('plus-status').getByText('Active').waitFor();
     await this.pressButtons('Back');
   }
 

@@ -104,6 +104,16 @@ test.describe('charts', () => {
     await expect(app.getByTestId('chart-selection')).toContainText('Math 40 min');
   });
 
+  test('a bar is centred in its labelled column', async ({ app }) => {
+    const getCenterX = ({ x, width }) => x + width / 2;
+    const bar = app.getByTestId('daily-time').locator('[style*="rgb(59, 130, 240)"]').last();
+    const column = app.getControl('Thu, Jan 7: 1 h 40 min');
+    expect(getCenterX(await bar.boundingBox())).toBeCloseTo(
+      getCenterX(await column.boundingBox()),
+      0,
+    );
+  });
+
   test('a point shows its test on a tap', async ({ app }) => {
     await app.pressButtons('Second: 62.0');
     await expect(app.getByTestId('chart-selection')).toContainText('Kita');

@@ -5,7 +5,7 @@ import { BarChart } from 'react-native-gifted-charts';
 import { useSubjectLookup } from '../../components/useSubjectLookup';
 import { formatDay, formatDuration, formatHours } from '../../i18n/format';
 import { ChartFrame } from './ChartFrame';
-import { PLOT_HEIGHT, useChartLayout } from './useChartLayout';
+import { AXIS_WIDTH, PLOT_HEIGHT, useChartLayout } from './useChartLayout';
 
 const BAR_WIDTH_RATIO = 0.66;
 const BLOCK_GAP = 1.5;
@@ -21,8 +21,9 @@ interface DailyBarsProps {
 export function DailyBars({ days, selectedDay, onSelectDay }: DailyBarsProps) {
   const getSubject = useSubjectLookup();
   const axis = createMinutesAxis(Math.max(...days.map((day) => day.minutes)));
-  const { columnWidth, chartProps } = useChartLayout(days.length, axis, formatHours);
+  const { plotWidth, columnWidth, chartProps } = useChartLayout(days.length, axis, formatHours);
   const barWidth = columnWidth * BAR_WIDTH_RATIO;
+  const barGap = columnWidth - barWidth;
   const isWeek = days.length === 7;
 
   const stackData = days.map(({ subjects }) => {
@@ -54,8 +55,12 @@ export function DailyBars({ days, selectedDay, onSelectDay }: DailyBarsProps) {
         {...chartProps}
         stackData={stackData}
         barWidth={barWidth}
-        spacing={columnWidth - barWidth}
-        initialSpacing={(columnWidth - barWidth) / 2}
+        spacing={barGap}
+        // `initialSpacing` is applied by two nested views, so the axis is widened instead.
+        initialSpacing={0}
+        yAxisLabelWidth={AXIS_WIDTH + barGap / 2}
+        rulesLength={plotWidth - barGap}
+        xAxisLength={plotWidth - barGap}
         disablePress
       />
     </ChartFrame>
