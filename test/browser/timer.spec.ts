@@ -1,4 +1,4 @@
-import { buildLog } from '../unit/records';
+import { buildLog, TODAY } from '../unit/records';
 import { expect, test } from './fixtures';
 
 test.describe('a Pomodoro run', () => {
@@ -90,10 +90,14 @@ test.describe('a Pomodoro run', () => {
 
 test('a double tap on Start does not also press Pause', async ({ app, page }) => {
   await app.launchWith();
-  await app.pressButtons('Timer', 'Start');
+  await app.pressButtons('Timer');
+  // With the clock paused, the two taps are simultaneous however slow the machine is.
+  await page.clock.pauseAt(`${TODAY}T19:00:00+09:00`);
+  await app.pressButtons('Start');
   await page.mouse.down();
   await page.mouse.up();
-  await expect(app.getByTestId('timer-clock')).toHaveText(/^24:5\d$/);
+  await page.clock.runFor(2000);
+  await expect(app.getByTestId('timer-clock')).toHaveText('24:58');
 });
 
 test('a stopwatch past 720 minutes prefills 720 and says why', async ({ app, page }) => {
