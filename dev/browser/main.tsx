@@ -10,6 +10,10 @@ import { PhoneFrame } from './PhoneFrame';
 import { browserServices } from './services';
 
 const MIN_FRAMED_WIDTH = 700;
+const FONT_WEIGHTS = [400, 500, 700];
+
+// A phone's font is there at launch. Without this, the first screen is drawn in a fallback font.
+for (const weight of FONT_WEIGHTS) void document.fonts.load(`${weight} 1em Roboto`);
 
 const root = createRoot(document.getElementById('root') as HTMLElement);
 

@@ -1,5 +1,9 @@
-@import '@fontsource-variable/roboto';
-@import '@fontsource-variable/noto-sans-jp';
+@import '@fontsource/roboto/latin-400.css';
+@import '@fontsource/roboto/latin-500.css';
+@import '@fontsource/roboto/latin-700.css';
+@import '@fontsource/noto-sans-jp/japanese-400.css';
+@import '@fontsource/noto-sans-jp/japanese-500.css';
+@import '@fontsource/noto-sans-jp/japanese-700.css';
 
 html,
 body,
@@ -16,8 +20,17 @@ body,
 
 /* A phone's system fonts, whatever the computer has installed. */
 body * {
-  font-family: 'Roboto Variable', 'Noto Sans JP Variable', sans-serif !important;
+  font-family: Roboto, 'Noto Sans JP', sans-serif !important;
   scrollbar-width: none;
+}
+
+/*
+ * A phone keeps the layout of a covered screen. React Navigation's web build discards it with
+ * `display: none`, so going back would lay out the whole screen again.
+ */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
 }
 
 /* The app draws its own focus ring around text fields. */

@@ -25,9 +25,12 @@ const ROUTES = {
 async function listSeriousViolations(page) {
   // Contrast cannot be measured in the middle of an animation.
   await page.clock.runFor(1000);
-  await page.evaluate(() =>
-    Promise.allSettled(globalThis.document.getAnimations().map((animation) => animation.finished)),
-  );
+  await page.evaluate(() => {
+    const visibleAnimations = globalThis.document
+      .getAnimations()
+      .filter(({ effect }) => effect.target.checkVisibility());
+    return Promise.allSettled(visibleAnimations.map((animation) => animation.finished));
+  });
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
