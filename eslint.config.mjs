@@ -20,6 +20,10 @@ const BARRELS = {
   ...banImport('^(lucide-react-native|date-fns)$', 'Metro does not tree-shake; import a subpath.'),
   allowTypeImports: true,
 };
+const TRANSLATION_HOOK = {
+  ...banImport('^react-i18next$', 'Import useTranslation from i18n/TranslationProvider.'),
+  importNames: ['useTranslation'],
+};
 const PHONE_LIBRARIES = banImport(
   '^(@notifee/|@react-native-community/(datetimepicker|netinfo)|react-native-(fs|share|haptic-feedback|bootsplash)$)',
   'Only services/phone may import a library that requires a phone.',
@@ -30,7 +34,12 @@ function restrictImports(files, ...patterns) {
   return {
     files,
     ignores: TEST_FILES,
-    rules: { 'no-restricted-imports': ['error', { patterns: [DEV_CODE, BARRELS, ...patterns] }] },
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [DEV_CODE, BARRELS, TRANSLATION_HOOK, ...patterns] },
+      ],
+    },
   };
 }
 

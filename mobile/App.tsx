@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -15,6 +15,11 @@ import { DialogHost, ToastHost } from './src/ui';
 
 export function App({ services }: { services: Services }) {
   const [store] = useState(() => createAppStore(services.storage, services.clock));
+  // Here rather than in `LaunchGate`, so storage is read while the providers between them mount.
+  useEffect(() => {
+    if (store.getState().loadStatus === 'loading') void store.load();
+  }, [store]);
+
   return (
     <ServicesContext value={services}>
       <StoreContext value={store}>

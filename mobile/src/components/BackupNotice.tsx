@@ -1,6 +1,6 @@
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../i18n/TranslationProvider';
 import { selectIsBackupPending, selectPendingDeletion } from '../store/state';
 import { useAppState } from '../store/StoreContext';
 import { Banner } from '../ui';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../i18n/TranslationProvider';
 import { Button, Row } from '../ui';
 
 const PAGES = ['terms', 'privacy'] as const;

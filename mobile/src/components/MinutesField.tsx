@@ -3,8 +3,8 @@ import type { NumberRange } from '@tsumoru/schema';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../i18n/TranslationProvider';
 import { Chip, Column, IconButton, Row, TextField } from '../ui';
 
 const STEP_MINUTES = 5;

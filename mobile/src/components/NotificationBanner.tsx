@@ -1,6 +1,6 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Clock from 'lucide-react-native/icons/clock';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../i18n/TranslationProvider';
 import { useServices } from '../services/ServicesContext';
 import { useAppState } from '../store/StoreContext';
 import { Banner } from '../ui';

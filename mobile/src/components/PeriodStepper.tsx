@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../i18n/TranslationProvider';
 import { IconButton } from '../ui';
 
 interface PeriodStepperProps {

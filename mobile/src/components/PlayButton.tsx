@@ -1,8 +1,8 @@
 import type { Activity } from '@tsumoru/schema';
 import { MIN_TOUCH_SIZE, radii } from '@tsumoru/theme';
 import Play from 'lucide-react-native/icons/play';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../i18n/TranslationProvider';
 import { createThemedStyles, Icon, Touchable } from '../ui';
 import { useStartTimer } from './useStartTimer';
 

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../i18n/TranslationProvider';
 import { requestFullSync } from '../store/actions/account';
 import { acknowledgeLapse } from '../store/actions/plus';
 import { useAppStore, useStateFields } from '../store/StoreContext';

@@ -1,6 +1,6 @@
 import { getActivityKey, listRecentActivities } from '@tsumoru/domain/logs';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../i18n/TranslationProvider';
 import { useStateFields } from '../store/StoreContext';
 import { ListCard, SectionHeader } from '../ui';
 import { ActivityRow } from './ActivityRow';

@@ -3,7 +3,7 @@ import { listSubjects } from '@tsumoru/domain/subjects';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../i18n/TranslationProvider';
 import { useAppState } from '../store/StoreContext';
 import { Chip, ChipGroup, Field } from '../ui';
 import { SubjectChips } from './SubjectChips';

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { findRow, indexRowsById } from '@tsumoru/domain/table';
+import { findRow } from '@tsumoru/domain/table';
 import { getNextPage, isFinished, listTextbooks } from '@tsumoru/domain/textbooks';
 import type { Textbook } from '@tsumoru/schema';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../i18n/format';
+import { useTranslation } from '../i18n/TranslationProvider';
 import { useAppState, useStateFields } from '../store/StoreContext';
 import { Button, Icon, OptionSheet, PickerField, Text, type Option } from '../ui';
 import { TextbookCover } from './TextbookCover';
@@ -20,7 +20,7 @@ interface TextbookValues {
 }
 
 export function useTextbook(textbookId: string | undefined): Textbook | undefined {
-  return useAppState((state) => indexRowsById(state.textbooks).get(textbookId ?? ''));
+  return useAppState((state) => findRow(state.textbooks, textbookId));
 }
 
 interface TextbookSheetProps {

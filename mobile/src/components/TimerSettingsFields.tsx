@@ -1,10 +1,10 @@
 import { RANGES, type TimerSettings } from '@tsumoru/schema';
 import { useFormContext } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import * as z from 'zod';
 import { createNumberField } from '../forms/fieldSchemas';
 import { FormTextField } from '../forms/FormTextField';
+import { useTranslation } from '../i18n/TranslationProvider';
 import { Row } from '../ui';
 
 export const TIMER_SETTING_NAMES = ['work', 'short', 'long', 'roundsBeforeLong'] as const;

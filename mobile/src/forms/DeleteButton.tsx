@@ -1,6 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useTranslation } from 'react-i18next';
 import { i18n } from '../i18n';
+import { useTranslation } from '../i18n/TranslationProvider';
 import { confirmAction, IconButton } from '../ui';
 
 export function confirmDeletion(title: string, message?: string): Promise<boolean> {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../i18n/TranslationProvider';
 import { Button, KeyboardScreen, Row, ScreenHeader } from '../ui';
 import { DeleteButton } from './DeleteButton';
 

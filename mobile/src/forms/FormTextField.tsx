@@ -4,7 +4,7 @@ import {
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../i18n/TranslationProvider';
 import { Chip, ChipScroller, Column, TextField, type TextFieldProps } from '../ui';
 
 const MAX_SUGGESTION_COUNT = 4;

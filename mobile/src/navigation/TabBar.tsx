@@ -8,9 +8,9 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import House from 'lucide-react-native/icons/house';
 import { memo, useContext } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TIMER_BUTTON_SIZE, TimerTabButton } from '../features/timer/TimerTabButton';
+import { useTranslation } from '../i18n/TranslationProvider';
 import { createThemedStyles, Icon, Text, Touchable } from '../ui';
 import type { TabRoutes } from './routes';
 

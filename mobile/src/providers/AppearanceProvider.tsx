@@ -1,6 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
 import { i18n, resolveLanguage } from '../i18n';
+import { TranslationProvider } from '../i18n/TranslationProvider';
 import { useServices } from '../services/ServicesContext';
 import { useAppState, useAppStore } from '../store/StoreContext';
 import { ThemeContext } from '../ui';
@@ -29,7 +30,7 @@ export function AppearanceProvider({ children }: { children: ReactNode }) {
   return (
     <ThemeContext value={scheme}>
       <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
-      {children}
+      <TranslationProvider>{children}</TranslationProvider>
     </ThemeContext>
   );
 }

@@ -16,10 +16,6 @@ export function LaunchGate({ children }: { children: ReactNode }) {
   const loadStatus = useAppState((state) => state.loadStatus);
 
   useEffect(() => {
-    if (store.getState().loadStatus === 'loading') void store.load();
-  }, [store]);
-
-  useEffect(() => {
     if (loadStatus !== 'loading') services.hideSplash();
     if (loadStatus !== 'ready') return;
     return combineSubscriptions(

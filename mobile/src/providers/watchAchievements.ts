@@ -1,4 +1,4 @@
-import { indexRowsById, listRows, type Row, type Table } from '@tsumoru/domain/table';
+import { findRow, listRows, type Row, type Table } from '@tsumoru/domain/table';
 import { isFinished } from '@tsumoru/domain/textbooks';
 import { formatTextbookTitle } from '../components/textbookText';
 import { summarizeGoal } from '../components/useGoalSummary';
@@ -15,7 +15,7 @@ function listNewlyCompleted<T extends Row>(
 ): T[] {
   if (previous === current) return [];
   return listRows(current).filter((row) => {
-    const previousRow = indexRowsById(previous).get(row.id);
+    const previousRow = findRow(previous, row.id);
     return previousRow && !isComplete(previousRow) && isComplete(row);
   });
 }

@@ -1,7 +1,6 @@
 import { memoizeByReference } from '@tsumoru/domain/collections';
 import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 import { createRequiredContext } from '../lib/createRequiredContext';
 import type { AppStore } from './createAppStore';
 import type { AppState } from './state';
@@ -13,13 +12,21 @@ export function useAppState<Value>(selector: (state: AppState) => Value): Value 
   return useStore(useAppStore(), selector);
 }
 
-/** Subscribes to the named fields. The result keeps its identity until one of them changes. */
+/** Cheaper than zustand's `useShallow`, which allocates two maps per subscriber and update. */
+function createFieldsSelector<Key extends keyof AppState>(keys: Key[]) {
+  let fields = {} as Pick<AppState, Key>;
+  return (state: AppState) => {
+    if (keys.some((key) => fields[key] !== state[key])) {
+      fields = Object.fromEntries(keys.map((key) => [key, state[key]])) as Pick<AppState, Key>;
+    }
+    return fields;
+  };
+}
+
+/** The result keeps its identity until one of the fields changes. `keys` must be constant. */
 export function useStateFields<Key extends keyof AppState>(...keys: Key[]): Pick<AppState, Key> {
-  return useAppState(
-    useShallow(
-      (state) => Object.fromEntries(keys.map((key) => [key, state[key]])) as Pick<AppState, Key>,
-    ),
-  );
+  const [selectFields] = useState(() => createFieldsSelector(keys));
+  return useAppState(selectFields);
 }
 
 /** Runs the stable `compute` only when the logs change, and re-renders only if its result does. */

@@ -1,8 +1,9 @@
 import { applyChange } from '@tsumoru/domain/applyChange';
 import type { Change } from '@tsumoru/domain/change';
-import { EMPTY_DATA, type AppData } from '@tsumoru/domain/data';
+import { EMPTY_DATA, TABLE_NAMES, type AppData } from '@tsumoru/domain/data';
 import { getLocalDay } from '@tsumoru/domain/days';
 import { getPlusStatus } from '@tsumoru/domain/entitlement';
+import { listIdIndexes, type Row } from '@tsumoru/domain/table';
 import type { ClockReading } from '@tsumoru/domain/timerClock';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Clock, KeyValueStorage } from '../services/types';
@@ -71,6 +72,8 @@ export function createAppStore(storage: KeyValueStorage, clock: Clock): AppStore
     const result = await loadData(storage).catch(() => ({ status: 'readFailed' as const }));
     if (result.status !== 'ready') return setState({ loadStatus: result.status });
     const { data, quarantineKeys } = result;
+    // Builds the indexes now, so the cost of the first save does not grow with the history.
+    for (const name of TABLE_NAMES) listIdIndexes<Row>(data[name]);
     setState({ ...data, ...getTimeDependentState(data), quarantineKeys, loadStatus: 'ready' });
   }
 

@@ -1,6 +1,6 @@
 import type { AppData } from '@tsumoru/domain/data';
 import type { PlusStatus } from '@tsumoru/domain/entitlement';
-import { listRows } from '@tsumoru/domain/table';
+import { hasRows } from '@tsumoru/domain/table';
 import { advanceTimer } from '@tsumoru/domain/timer';
 import type { Day, TimerRun } from '@tsumoru/schema';
 import type { CloudErrorCode } from '../services/cloud';
@@ -41,7 +41,7 @@ export function selectIsPlus(state: AppState): boolean {
 }
 
 export function selectHasUnsentChanges({ outbox }: AppState): boolean {
-  return listRows(outbox).length > 0;
+  return hasRows(outbox);
 }
 
 export function selectIsBackupPending(state: AppState): boolean {

@@ -1,12 +1,11 @@
 import { radii, spacing } from '@tsumoru/theme';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView } from 'react-native';
-import Animated from 'react-native-reanimated';
+import { useTranslation } from '../i18n/TranslationProvider';
 import { Button } from './Button';
 import { useDialogQueue } from './dialogStore';
 import { Column, Row } from './layout';
-import { useMotionStyle } from './motion';
+import { MotionView, useMotionStyle } from './motion';
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
 
@@ -30,12 +29,12 @@ function DialogFrame({ title, onCancel, children }: DialogFrameProps) {
       onRequestClose={onCancel}
     >
       <ScrollView style={styles.scrim} contentContainerStyle={styles.scrimContent} bounces={false}>
-        <Animated.View style={[styles.dialog, useMotionStyle('rise')]}>
+        <MotionView style={[styles.dialog, useMotionStyle('rise')]}>
           <Text role="heading" variant="figure">
             {title}
           </Text>
           {children}
-        </Animated.View>
+        </MotionView>
       </ScrollView>
     </Modal>
   );

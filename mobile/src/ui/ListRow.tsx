@@ -2,10 +2,9 @@ import { radii, spacing } from '@tsumoru/theme';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import Animated from 'react-native-reanimated';
 import { Icon, IconTile, type IconComponent } from './Icon';
 import { Column } from './layout';
-import { useMotionStyle } from './motion';
+import { MotionView, useMotionStyle } from './motion';
 import { Text } from './Text';
 import { createThemedStyles, useColors } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -73,7 +72,7 @@ export function SwitchRow({ isOn, ...props }: Omit<ListRowProps, 'trailing'> & {
   const thumbMotion = useMotionStyle('press');
   const indicator = (
     <View style={[styles.track, isOn && styles.activeTrack]}>
-      <Animated.View style={[styles.thumb, isOn && styles.activeThumb, thumbMotion]} />
+      <MotionView style={[styles.thumb, isOn && styles.activeThumb, thumbMotion]} />
     </View>
   );
   return (

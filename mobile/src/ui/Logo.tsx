@@ -1,7 +1,6 @@
 import { logoColors } from '@tsumoru/theme';
 import { StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
-import { useMotionStyle } from './motion';
+import { MotionView, useMotionStyle } from './motion';
 
 const BARS = [
   { color: logoColors.top, widthRatio: 0.27, delayMs: 360 },
@@ -20,7 +19,7 @@ export function Logo({ size, isAnimated }: { size: number; isAnimated?: boolean 
       ]}
     >
       {BARS.map(({ color, widthRatio, delayMs }) => (
-        <Animated.View
+        <MotionView
           key={color}
           style={[
             { ...barShape, width: size * widthRatio, backgroundColor: color },

@@ -1,8 +1,8 @@
 import { spacing } from '@tsumoru/theme';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useTranslation } from '../i18n/TranslationProvider';
 import { Field, useFieldStyles, type FieldProps } from './Field';
 import { IconButton } from './IconButton';
 import { Row } from './layout';

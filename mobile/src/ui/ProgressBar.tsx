@@ -1,12 +1,18 @@
 import { radii } from '@tsumoru/theme';
+import { memo } from 'react';
 import { View } from 'react-native';
-import Animated from 'react-native-reanimated';
-import { useMotionStyle } from './motion';
+import { MotionView, useMotionStyle } from './motion';
 import { createThemedStyles } from './theme';
 
+interface SegmentProps {
+  /** A share of the track's width. */
+  ratio: number;
+  color: string;
+}
+
 interface ProgressBarProps {
-  /** Drawn left to right. Each `ratio` is a share of the track's width. */
-  segments: { ratio: number; color: string }[];
+  /** Drawn left to right. */
+  segments: SegmentProps[];
   /** The position of a target marker, as a share of the track's width. */
   markerRatio?: number;
   height?: number;
@@ -16,17 +22,23 @@ function toPercent(ratio: number) {
   return `${Math.min(Math.max(ratio, 0), 1) * 100}%` as const;
 }
 
-/** Decorative: callers show the same figures as text beside it. */
-export function ProgressBar({ segments, markerRatio, height = 8 }: ProgressBarProps) {
+const Segment = memo(function Segment({ ratio, color }: SegmentProps) {
   const styles = useStyles();
   const growMotion = useMotionStyle('grow');
   return (
+    <MotionView
+      style={[styles.segment, { width: toPercent(ratio), backgroundColor: color }, growMotion]}
+    />
+  );
+});
+
+/** Decorative: callers show the same figures as text beside it. */
+export function ProgressBar({ segments, markerRatio, height = 8 }: ProgressBarProps) {
+  const styles = useStyles();
+  return (
     <View aria-hidden style={[styles.track, { height }]}>
-      {segments.map(({ ratio, color }, index) => (
-        <Animated.View
-          key={index}
-          style={[styles.segment, { width: toPercent(ratio), backgroundColor: color }, growMotion]}
-        />
+      {segments.map((segment, index) => (
+        <Segment key={index} {...segment} />
       ))}
       {markerRatio !== undefined && (
         <View style={[styles.marker, { left: toPercent(markerRatio) }]} />

@@ -1,11 +1,11 @@
 import { BottomSheetModal, BottomSheetScrollView, useBottomSheet } from '@gorhom/bottom-sheet';
 import { radii, spacing } from '@tsumoru/theme';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, StyleSheet, View, type ViewProps } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
+import { useTranslation } from '../i18n/TranslationProvider';
 import { createThemedStyles } from './theme';
 import { useBackHandler } from './useBackHandler';
 

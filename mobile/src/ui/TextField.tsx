@@ -1,7 +1,7 @@
 import { spacing, typography } from '@tsumoru/theme';
 import { useState, type ReactNode, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextInput, useWindowDimensions, View, type TextInputProps } from 'react-native';
+import { useTranslation } from '../i18n/TranslationProvider';
 import { Field, useFieldStyles, type FieldProps } from './Field';
 import { Row } from './layout';
 import { Text } from './Text';

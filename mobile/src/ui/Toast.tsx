@@ -2,16 +2,15 @@ import { radii, spacing } from '@tsumoru/theme';
 import Check from 'lucide-react-native/icons/check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { View } from 'react-native';
-import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../services/ServicesContext';
 import { Button } from './Button';
 import { IconTile } from './Icon';
 import { Column, Row } from './layout';
 import { Logo } from './Logo';
-import { useMotionStyle } from './motion';
+import { MotionView, useMotionStyle } from './motion';
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
 import { hideToast, useToastList, type Toast } from './toastStore';
@@ -40,7 +39,7 @@ function ToastCard({ id, message, detail, kind = 'success', action }: Toast) {
   }
 
   return (
-    <Animated.View role="status" style={[styles.toast, useMotionStyle('rise')]}>
+    <MotionView role="status" style={[styles.toast, useMotionStyle('rise')]}>
       <Row fill gap="md" style={styles.content}>
         {!action && TOAST_ICONS[kind]}
         <Column fill>
@@ -53,13 +52,14 @@ function ToastCard({ id, message, detail, kind = 'success', action }: Toast) {
         </Column>
       </Row>
       {action && <Button kind="tinted" size="small" label={action.label} onPress={handleAction} />}
-    </Animated.View>
+    </MotionView>
   );
 }
 
 export function ToastHost() {
   const styles = useStyles();
-  const toasts = useToastList((state) => state.toasts);
+  // A toast must not delay the first frame of the change that it reports.
+  const toasts = useDeferredValue(useToastList((state) => state.toasts));
   const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
   return (
     <View style={[styles.host, { bottom }]}>

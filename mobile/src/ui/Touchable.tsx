@@ -7,11 +7,21 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import Animated from 'react-native-reanimated';
+import { createCSSAnimatedComponent } from 'react-native-reanimated';
 import { useServices } from '../services/ServicesContext';
 import { useMotionStyle } from './motion';
 
-const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+interface StyledPressableProps extends Omit<PressableProps, 'style'> {
+  /** Separate from `style`, which Reanimated flattens and copies on every render. */
+  staticStyle: StyleProp<ViewStyle>;
+  style?: StyleProp<ViewStyle>;
+}
+
+function StyledPressable({ staticStyle, style, ...props }: StyledPressableProps) {
+  return <Pressable style={[staticStyle, style]} {...props} />;
+}
+
+const AnimatedPressable = createCSSAnimatedComponent(StyledPressable);
 
 const DOUBLE_TAP_MS = 400;
 const DOUBLE_TAP_DISTANCE = 16;
@@ -61,7 +71,8 @@ export function Touchable({
       onPress={handlePress}
       onPressIn={() => setPressState('pressed')}
       onPressOut={() => setPressState('released')}
-      style={[style, disabled && styles.disabled, pressState && [styles[pressState], pressMotion]]}
+      staticStyle={[style, disabled && styles.disabled]}
+      style={pressState && [styles[pressState], pressMotion]}
       {...props}
     />
   );

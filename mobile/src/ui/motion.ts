@@ -1,4 +1,10 @@
-import { cubicBezier, useReducedMotion, type CSSStyle } from 'react-native-reanimated';
+import { View } from 'react-native';
+import {
+  createCSSAnimatedComponent,
+  cubicBezier,
+  useReducedMotion,
+  type CSSStyle,
+} from 'react-native-reanimated';
 
 const SPRING_EASING = cubicBezier(0.34, 1.56, 0.64, 1);
 
@@ -30,3 +36,6 @@ const MOTION_STYLES = {
 export function useMotionStyle<Name extends keyof typeof MOTION_STYLES>(name: Name) {
   return useReducedMotion() ? undefined : MOTION_STYLES[name];
 }
+
+/** Accepts the styles of `useMotionStyle`, and is cheaper to mount than `Animated.View`. */
+export const MotionView = createCSSAnimatedComponent(View);

@@ -1,5 +1,4 @@
 import {
-  COLLECTION_NAMES,
   DOCUMENT_NAMES,
   documentSchemas,
   recordSchemas,
@@ -7,7 +6,7 @@ import {
   type CollectionName,
   type Documents,
 } from '@tsumoru/schema';
-import type { Change } from './change';
+import { listChangedCollections, type Change } from './change';
 import { writeRows, type AppData } from './data';
 import { listGoalStatusUpdates } from './goals';
 import { isSameVersion, writeVersions } from './merge';
@@ -21,7 +20,7 @@ function applyToCollection(
 ): AppData {
   const drafts = change.save?.[collection] ?? [];
   const removedIds = change.remove?.[collection] ?? [];
-  const editedIds = new Set([...drafts.map((draft) => draft.id), ...removedIds]);
+  const editedIds = [...drafts.map((draft) => draft.id), ...removedIds];
   const previousRecords = findRows<AnyRecord>(data[collection], editedIds);
   const previousMarkers = findRows(data.deletions, editedIds);
 
@@ -66,7 +65,7 @@ function validateDocuments(documents: Partial<Documents>): void {
 export function applyChange(data: AppData, change: Change, now: number): AppData {
   validateDocuments(change.documents ?? {});
   let updated = change.documents ? { ...data, ...change.documents } : data;
-  for (const collection of COLLECTION_NAMES) {
+  for (const collection of listChangedCollections(change)) {
     updated = applyToCollection(updated, collection, change, now);
   }
   // Every device computes goal status itself, so these updates bypass the outbox.

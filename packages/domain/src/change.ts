@@ -1,9 +1,10 @@
-import type {
-  CollectionName,
-  DeletionMarker,
-  Documents,
-  Draft,
-  RecordTypes,
+import {
+  COLLECTION_NAMES,
+  type CollectionName,
+  type DeletionMarker,
+  type Documents,
+  type Draft,
+  type RecordTypes,
 } from '@tsumoru/schema';
 
 /** The result of a domain rule. The store applies and persists it atomically. */
@@ -17,6 +18,17 @@ export interface Change {
   /** Deletions computed by the app, with their version already assigned. */
   deriveDeletions?: readonly DeletionMarker[];
   documents?: Partial<Documents>;
+}
+
+export function listChangedCollections(change: Change): CollectionName[] {
+  const { save = {}, remove = {}, derive = {}, deriveDeletions = [] } = change;
+  return COLLECTION_NAMES.filter(
+    (name) =>
+      name in save ||
+      name in remove ||
+      name in derive ||
+      deriveDeletions.some((marker) => marker.collection === name),
+  );
 }
 
 /** A marker that outranks `record` but no later edit of it. */

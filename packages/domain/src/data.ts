@@ -8,7 +8,7 @@ import {
   type RecordTypes,
 } from '@tsumoru/schema';
 import { getMonth } from './days';
-import { indexRowsById, updateTable, type Table } from './table';
+import { findRow, updateTable, type Table } from './table';
 
 export interface RowTypes extends RecordTypes {
   deletions: DeletionMarker;
@@ -75,11 +75,11 @@ export const DEFAULT_PROFILE: Profile = {
 };
 
 export function isOnboarded(data: Pick<Tables, 'profile'>): boolean {
-  return indexRowsById(data.profile).has(PROFILE_ID);
+  return findRow(data.profile, PROFILE_ID) !== undefined;
 }
 
 export function getProfile(data: Pick<Tables, 'profile'>): Profile {
-  return indexRowsById(data.profile).get(PROFILE_ID) ?? DEFAULT_PROFILE;
+  return findRow(data.profile, PROFILE_ID) ?? DEFAULT_PROFILE;
 }
 
 /** Writes rows as given. Versions, markers and the outbox are the caller's responsibility. */

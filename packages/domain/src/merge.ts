@@ -20,8 +20,11 @@ export function findVersions(
   collection: CollectionName,
   ids: string[],
 ): Map<string, RecordVersion> {
-  const records = findRows<AnyRecord>(data[collection], new Set(ids));
-  const markers = findRows(data.deletions, new Set(ids.filter((id) => !records.has(id))));
+  const records = findRows<AnyRecord>(data[collection], ids);
+  const markers = findRows(
+    data.deletions,
+    ids.filter((id) => !records.has(id)),
+  );
   return new Map<string, RecordVersion>([...records, ...markers]);
 }
 
@@ -49,7 +52,7 @@ export function mergeBatch(
 ): AppData {
   const ids = versions.map((version) => version.id);
   const localVersions = findVersions(data, collection, ids);
-  const unsent = findRows(data.outbox, new Set(ids));
+  const unsent = findRows(data.outbox, ids);
   const accepted: RecordVersion[] = [];
   const settledIds: string[] = [];
 

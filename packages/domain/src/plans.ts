@@ -1,8 +1,9 @@
 import type { Activity, Day, Draft, PlanItem, StudyLog } from '@tsumoru/schema';
 import { v5 as createNameBasedUuid } from 'uuid';
-import { compareText, groupBy, memoizeByReference, sumBy } from './collections';
-import { addDays, getMonth, listDays } from './days';
-import { findRows, getPartition, listPartitionRows, type Partition, type Table } from './table';
+import { compareText, memoizeByReference, sumBy } from './collections';
+import { listDayRows } from './datedRows';
+import { addDays, listDays } from './days';
+import { findRow, listPartitionRows, type Partition, type Table } from './table';
 
 // Part of the stored format: changing it would duplicate every repeated and copied item.
 const PLAN_ID_NAMESPACE = '7d0c5b5e-3f0a-4c56-9a53-6a1f0f6de2b1';
@@ -12,13 +13,8 @@ export function derivePlanItemId(sourceId: string, day: Day): string {
   return createNameBasedUuid(`${sourceId}/${day}`, PLAN_ID_NAMESPACE);
 }
 
-const groupItemsByDay = memoizeByReference((partition: Partition<PlanItem>) =>
-  groupBy(listPartitionRows(partition), (item) => item.date),
-);
-
 export function listDayPlanItems(plans: Table<PlanItem>, day: Day): PlanItem[] {
-  const items = groupItemsByDay(getPartition(plans, getMonth(day))).get(day) ?? [];
-  return [...items].sort(
+  return [...listDayRows(plans, day)].sort(
     (left, right) => left.createdAt - right.createdAt || compareText(left.id, right.id),
   );
 }
@@ -69,6 +65,5 @@ export function listLastWeekCopies(plans: Table<PlanItem>, weekStart: Day): Draf
       // `createdAt` orders the items of a day.
       createdAt: item.createdAt,
     }));
-  const existing = findRows(plans, new Set(copies.map((copy) => copy.id)));
-  return copies.filter((copy) => !existing.has(copy.id));
+  return copies.filter((copy) => !findRow(plans, copy.id));
 }

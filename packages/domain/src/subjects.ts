@@ -3,7 +3,7 @@ import type { Change } from './change';
 import { memoizeByReference } from './collections';
 import type { AppData, Tables } from './data';
 import { normalizeText } from './input';
-import { indexRowsById, listRows, type Table } from './table';
+import { findRow, listRows, type Table } from './table';
 
 export const SUBJECT_REFERENCING_COLLECTIONS = [
   'textbooks',
@@ -33,8 +33,7 @@ export function sortBySubjectOrder<Item extends { subjectId: string }>(
   data: Pick<Tables, 'subjects'>,
   items: readonly Item[],
 ): Item[] {
-  const subjects = indexRowsById(data.subjects);
-  const getOrder = (item: Item) => subjects.get(item.subjectId)?.sortOrder ?? 0;
+  const getOrder = (item: Item) => findRow(data.subjects, item.subjectId)?.sortOrder ?? 0;
   return [...items].sort((left, right) => getOrder(left) - getOrder(right));
 }
 

@@ -39,27 +39,34 @@ export const listRows = memoizeByReference(<T>(table: Table<T>): readonly T[] =>
   Object.values(table).flat(2),
 );
 
-/** Rebuilt whenever `table` changes, so use `findRow` for logs and plans. */
-export const indexRowsById = memoizeByReference(
-  <T extends Row>(table: Table<T>): ReadonlyMap<string, T> =>
-    new Map(listRows(table).map((row) => [row.id, row])),
+export function hasRows<T>(table: Table<T>): boolean {
+  return Object.values(table).some((partition) => partition.some((shard) => shard.length > 0));
+}
+
+const getIdIndex = memoizeByReference(<T extends Row>(partition: Partition<T>) => {
+  const rowsById = new Map<string, T>();
+  for (const row of listPartitionRows(partition)) rowsById.set(row.id, row);
+  return rowsById;
+});
+
+/** One index per partition. An update rebuilds only those of the partitions that it changed. */
+export const listIdIndexes = memoizeByReference(
+  <T extends Row>(table: Table<T>): ReadonlyMap<string, T>[] =>
+    Object.values(table).map(getIdIndex),
 );
 
 export function findRow<T extends Row>(table: Table<T>, id: string | undefined): T | undefined {
-  return id === undefined ? undefined : findRows(table, new Set([id])).get(id);
+  if (id === undefined) return undefined;
+  return listIdIndexes(table)
+    .find((rowsById) => rowsById.has(id))
+    ?.get(id);
 }
 
-export function findRows<T extends Row>(table: Table<T>, ids: ReadonlySet<string>): Map<string, T> {
+export function findRows<T extends Row>(table: Table<T>, ids: Iterable<string>): Map<string, T> {
   const found = new Map<string, T>();
-  // Most changes look up one id, and comparing strings is much cheaper than hashing them.
-  const onlyId = ids.size === 1 ? [...ids][0] : undefined;
-  for (const partition of listPartitionsDescending(table)) {
-    if (found.size === ids.size) break;
-    for (const shard of partition) {
-      for (const row of shard) {
-        if (onlyId ? row.id === onlyId : ids.has(row.id)) found.set(row.id, row);
-      }
-    }
+  for (const id of ids) {
+    const row = findRow(table, id);
+    if (row) found.set(id, row);
   }
   return found;
 }
@@ -91,7 +98,7 @@ export function updateTable<T extends Row>(
   getPartitionKey: (row: T) => string,
 ): Table<T> {
   const upsertsById = new Map(upserts.map((row) => [row.id, row]));
-  const previousRows = findRows(table, new Set([...upsertsById.keys(), ...removedIds]));
+  const previousRows = findRows(table, [...upsertsById.keys(), ...removedIds]);
   if (previousRows.size === 0 && upsertsById.size === 0) return table;
 
   const updated = { ...table };

@@ -1,13 +1,10 @@
 import type { Day, StudyLog } from '@tsumoru/schema';
-import { compareText, groupBy, memoizeByReference, sumBy } from './collections';
+import { compareText, memoizeByReference, sumBy } from './collections';
+import { listDayRows } from './datedRows';
 import { addDays, getDayOfMonth, getLocalTime, getMonth, getMonthStart, type Month } from './days';
 import { getPartition, listPartitionRows, type Partition, type Table } from './table';
 
 type Logs = Table<StudyLog>;
-
-const groupLogsByDay = memoizeByReference((partition: Partition<StudyLog>) =>
-  groupBy(listPartitionRows(partition), (log) => log.date),
-);
 
 const getStudiedDaysOfMonth = memoizeByReference((partition: Partition<StudyLog>) => {
   const days = new Set(listPartitionRows(partition).map((log) => log.date));
@@ -44,7 +41,7 @@ export function listMonthLogs(logs: Logs, month: Month): readonly StudyLog[] {
 
 /** In unspecified order. */
 export function listDayLogs(logs: Logs, day: Day): readonly StudyLog[] {
-  return groupLogsByDay(getPartition(logs, getMonth(day))).get(day) ?? [];
+  return listDayRows(logs, day);
 }
 
 export function getDayMinutes(logs: Logs, day: Day, subjectId?: string): number {

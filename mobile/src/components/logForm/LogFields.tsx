@@ -5,10 +5,10 @@ import { listDayLogs, sumMinutes } from '@tsumoru/domain/totals';
 import { RANGES, type Textbook } from '@tsumoru/schema';
 import { memo } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { toFieldText } from '../../forms/fieldSchemas';
 import { FormTextField } from '../../forms/FormTextField';
 import { formatDuration } from '../../i18n/format';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAppState, useToday } from '../../store/StoreContext';
 import { Chip } from '../../ui';
 import {

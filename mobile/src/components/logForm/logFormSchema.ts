@@ -27,6 +27,14 @@ export interface LogFormValues extends ActivityValues {
 /** The fields of the log that the form does not edit. */
 type LogIdentity = Pick<StudyLog, 'id' | 'source' | 'createdAt'> & { activity?: Activity };
 
+/** Created once, because the form's schema is rebuilt at every validation. */
+const constantFieldSchemas = {
+  ...activityFieldSchemas,
+  minutes: createNumberField('integer', RANGES.logMinutes),
+  startTime: optionalSelectionField,
+  note: createOptionalTextField(MAX_LENGTH.note),
+};
+
 export function createLogFormSchema(state: AppState, values: LogFormValues, identity: LogIdentity) {
   const { id, source, createdAt, activity } = identity;
   const textbook = findRow(state.textbooks, values.textbookId);
@@ -36,13 +44,10 @@ export function createLogFormSchema(state: AppState, values: LogFormValues, iden
 
   return z
     .object({
-      ...activityFieldSchemas,
-      minutes: createNumberField('integer', RANGES.logMinutes),
+      ...constantFieldSchemas,
       pageFrom: pageField,
       pageTo: pageField,
       date: z.string().refine((date) => date <= state.today, i18n.t('logs.futureDate')),
-      startTime: optionalSelectionField,
-      note: createOptionalTextField(MAX_LENGTH.note),
     })
     .superRefine(({ pageFrom, pageTo }, context) => {
       if (pageFrom !== undefined && pageTo !== undefined && pageTo < pageFrom) {

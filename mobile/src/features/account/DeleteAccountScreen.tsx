@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { FormTextField } from '../../forms/FormTextField';
 import { useSchemaForm } from '../../forms/useSchemaForm';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { deleteAccount } from '../../store/actions/account';
 import { useAppStore } from '../../store/StoreContext';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LegalLinks } from '../../components/LegalLinks';
 import { FormTextField } from '../../forms/FormTextField';
 import { useSchemaForm } from '../../forms/useSchemaForm';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import type { AccountService } from '../../services/cloud';
 import { setAccount } from '../../store/actions/account';

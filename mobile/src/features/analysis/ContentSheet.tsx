@@ -1,9 +1,9 @@
 import { splitByContent } from '@tsumoru/domain/analysis';
 import { sumMinutes } from '@tsumoru/domain/totals';
 import type { StudyLog } from '@tsumoru/schema';
-import { useTranslation } from 'react-i18next';
 import { useSubject } from '../../components/useSubjectLookup';
 import { formatDuration } from '../../i18n/format';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { Column, ProgressBar, Row, SectionHeader, Sheet, Text } from '../../ui';
 
 interface ContentSheetProps {

@@ -1,7 +1,7 @@
 import { getScoreTrend, listScoredSubjects } from '@tsumoru/domain/scoreTrends';
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SubjectChips } from '../../components/SubjectChips';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { useStateFields } from '../../store/StoreContext';
 import { ChipScroller, SectionHeader } from '../../ui';
 import { ScoreTrendCard } from './ScoreTrendCard';

@@ -3,10 +3,10 @@ import type { ScoreMetric, ScoreTrend } from '@tsumoru/domain/scoreTrends';
 import { subjectColors } from '@tsumoru/theme';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PeriodStepper } from '../../components/PeriodStepper';
 import { useSubject } from '../../components/useSubjectLookup';
 import { formatDay, formatPercentage, formatStandardScore } from '../../i18n/format';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { Card, Chip, ChipGroup, Column, EmptyState, Row, Text } from '../../ui';
 import { ScoreLines } from './ScoreLines';
 

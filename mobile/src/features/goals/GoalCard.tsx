@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Goal } from '@tsumoru/schema';
-import { useTranslation } from 'react-i18next';
 import { useGoalSummary } from '../../components/useGoalSummary';
 import { formatShortDay, joinDetails } from '../../i18n/format';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { useToday } from '../../store/StoreContext';
 import { Badge, CardButton, Column, IconTile, ProgressBar, Row, Text, useColors } from '../../ui';
 import { GOAL_ICONS } from './goalIcons';

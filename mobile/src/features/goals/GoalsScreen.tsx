@@ -1,7 +1,7 @@
 import { listGoals } from '@tsumoru/domain/goals';
 import Plus from 'lucide-react-native/icons/plus';
 import Target from 'lucide-react-native/icons/target';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppState } from '../../store/StoreContext';
 import { EmptyState, IconButton, Screen, ScreenHeader } from '../../ui';

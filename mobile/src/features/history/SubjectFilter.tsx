@@ -1,6 +1,6 @@
 import { listSubjects } from '@tsumoru/domain/subjects';
-import { useTranslation } from 'react-i18next';
 import { SubjectChips } from '../../components/SubjectChips';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAppState } from '../../store/StoreContext';
 import { ChipScroller } from '../../ui';
 

@@ -3,9 +3,9 @@ import { getStreak } from '@tsumoru/domain/totals';
 import Flame from 'lucide-react-native/icons/flame';
 import Settings from 'lucide-react-native/icons/settings';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { formatDay } from '../../i18n/format';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAppState, useLogsValue, useToday } from '../../store/StoreContext';
 import { Badge, IconButton, TabHeader } from '../../ui';
 

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { i18n } from '../../i18n';
 import { formatMonth, joinDetails } from '../../i18n/format';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { updatePreferences } from '../../store/actions/settings';
 import { getOriginalKey, parseShardKey } from '../../store/persistence/keys';
 import { selectHasNewQuarantine } from '../../store/state';

@@ -3,8 +3,8 @@ import { radii, spacing } from '@tsumoru/theme';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Target from 'lucide-react-native/icons/target';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { CardButton, Icon, Row, Text } from '../../ui';
 
 const SHORTCUTS = [

@@ -1,18 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { compareLogsNewestFirst, listDayLogs } from '@tsumoru/domain/totals';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import { useTranslation } from 'react-i18next';
+import { memo, useDeferredValue } from 'react';
 import { LogRow } from '../../components/LogRow';
 import { RecentActivities } from '../../components/RecentActivities';
+import { useTranslation } from '../../i18n/TranslationProvider';
+import type { AppState } from '../../store/state';
 import { useStateFields } from '../../store/StoreContext';
 import { Button, ListCard, ListRow, SectionHeader } from '../../ui';
 
 const MAX_ROW_COUNT = 5;
 
-export function TodayLogs() {
+const LogList = memo(function LogList({ logs, today }: Pick<AppState, 'logs' | 'today'>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { logs, today } = useStateFields('logs', 'today');
   const todayLogs = [...listDayLogs(logs, today)].sort(compareLogsNewestFirst);
 
   if (todayLogs.length === 0) {
@@ -48,4 +49,9 @@ export function TodayLogs() {
       </ListCard>
     </>
   );
+});
+
+export function TodayLogs() {
+  // A closing form uncovers this list last, so its new row must not delay the start of that.
+  return <LogList {...useDeferredValue(useStateFields('logs', 'today'))} />;
 }

@@ -1,6 +1,6 @@
 import { listDayPlanItems } from '@tsumoru/domain/plans';
-import { useTranslation } from 'react-i18next';
 import { PlanItemRow } from '../../components/PlanItemRow';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { useStateFields } from '../../store/StoreContext';
 import { ListCard, SectionHeader, Text } from '../../ui';
 

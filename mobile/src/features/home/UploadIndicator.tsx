@@ -1,5 +1,5 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { selectIsBackupPending } from '../../store/state';
 import { useAppState } from '../../store/StoreContext';
 import { Badge, Row } from '../../ui';

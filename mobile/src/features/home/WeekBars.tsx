@@ -1,16 +1,16 @@
 import { splitBySubject } from '@tsumoru/domain/analysis';
 import { sumBy } from '@tsumoru/domain/collections';
 import { listWeekDays } from '@tsumoru/domain/days';
-import { getDayMinutes, listDayLogs, sumMinutes } from '@tsumoru/domain/totals';
+import { getDayMinutes, listDayLogs } from '@tsumoru/domain/totals';
 import type { Day } from '@tsumoru/schema';
 import { spacing } from '@tsumoru/theme';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { useSubjectLookup } from '../../components/useSubjectLookup';
 import { formatDay, formatDuration } from '../../i18n/format';
-import { useAppState, useStateFields } from '../../store/StoreContext';
+import { useTranslation } from '../../i18n/TranslationProvider';
+import { useAppState, useStateFields, useToday } from '../../store/StoreContext';
 import { createThemedStyles, Text } from '../../ui';
 
 const MAX_BAR_HEIGHT = 52;
@@ -18,32 +18,43 @@ const MIN_BAR_HEIGHT = 5;
 /** The scale never drops below this, so ten minutes do not look like a full day. */
 const MIN_SCALE_MINUTES = 60;
 
-const DayBar = memo(function DayBar({ day, scaleMinutes }: { day: Day; scaleMinutes: number }) {
+const SubjectBlocks = memo(function SubjectBlocks({ day }: { day: Day }) {
   const styles = useStyles();
   const getSubject = useSubjectLookup();
-  const data = useStateFields('subjects', 'today');
   const logs = useAppState(useShallow((state) => listDayLogs(state.logs, day)));
-  const height = Math.max(MIN_BAR_HEIGHT, (sumMinutes(logs) / scaleMinutes) * MAX_BAR_HEIGHT);
-  const isToday = day === data.today;
+  return splitBySubject(useStateFields('subjects'), logs).map(({ subjectId, minutes }) => (
+    <View
+      key={subjectId}
+      style={[styles.block, { flex: minutes, backgroundColor: getSubject(subjectId).color }]}
+    />
+  ));
+});
 
+const WeekdayLabel = memo(function WeekdayLabel({ day }: { day: Day }) {
+  useTranslation();
+  const isToday = day === useToday();
+  return (
+    <Text
+      variant={isToday ? 'tinyBold' : 'tiny'}
+      tone={isToday ? 'text' : 'muted'}
+      align="center"
+      maxFontSizeMultiplier={1}
+    >
+      {formatDay(day, 'weekdayNarrow')}
+    </Text>
+  );
+});
+
+/** A save can rescale every bar, so the parts that do not depend on the scale are memoized. */
+const DayBar = memo(function DayBar({ day, heightRatio }: { day: Day; heightRatio: number }) {
+  const styles = useStyles();
+  const height = Math.max(MIN_BAR_HEIGHT, heightRatio * MAX_BAR_HEIGHT);
   return (
     <View style={styles.column}>
-      <View style={[styles.bar, logs.length === 0 && styles.emptyBar, { height }]}>
-        {splitBySubject(data, logs).map(({ subjectId, minutes }) => (
-          <View
-            key={subjectId}
-            style={[styles.block, { flex: minutes, backgroundColor: getSubject(subjectId).color }]}
-          />
-        ))}
+      <View style={[styles.bar, heightRatio === 0 && styles.emptyBar, { height }]}>
+        <SubjectBlocks day={day} />
       </View>
-      <Text
-        variant={isToday ? 'tinyBold' : 'tiny'}
-        tone={isToday ? 'text' : 'muted'}
-        align="center"
-        maxFontSizeMultiplier={1}
-      >
-        {formatDay(day, 'weekdayNarrow')}
-      </Text>
+      <WeekdayLabel day={day} />
     </View>
   );
 });
@@ -60,7 +71,7 @@ export function WeekBars() {
   return (
     <View accessible role="img" aria-label={t('home.weekSummary', { total })} style={styles.chart}>
       {days.map((day) => (
-        <DayBar key={day} day={day} scaleMinutes={scaleMinutes} />
+        <DayBar key={day} day={day} heightRatio={getMinutes(day) / scaleMinutes} />
       ))}
     </View>
   );

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { Card, Screen, ScreenHeader, Text } from '../../ui';
 

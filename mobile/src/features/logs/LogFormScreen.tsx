@@ -2,7 +2,6 @@ import { findRow } from '@tsumoru/domain/table';
 import type { Draft, StudyLog } from '@tsumoru/schema';
 import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { LogFields } from '../../components/logForm/LogFields';
 import {
   createLogFormSchema,
@@ -15,6 +14,7 @@ import { confirmDeletion } from '../../forms/DeleteButton';
 import { FormScreen } from '../../forms/FormScreen';
 import { useLeaveGuard } from '../../forms/useLeaveGuard';
 import { useSchemaForm } from '../../forms/useSchemaForm';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { commitLog } from '../../store/actions/logs';
 import { createId } from '../../store/createId';

@@ -1,6 +1,6 @@
 import { DEFAULT_PROFILE } from '@tsumoru/domain/data';
 import Bell from 'lucide-react-native/icons/bell';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { useServices } from '../../services/ServicesContext';
 import { requestNotificationPermission } from '../../store/actions/notifications';
 import { useAppStore } from '../../store/StoreContext';

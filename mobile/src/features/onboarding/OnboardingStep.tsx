@@ -1,8 +1,8 @@
 import { radii, spacing } from '@tsumoru/theme';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import {
   Column,
   createThemedStyles,

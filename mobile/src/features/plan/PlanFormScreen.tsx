@@ -2,7 +2,6 @@ import { findRow } from '@tsumoru/domain/table';
 import { RANGES } from '@tsumoru/schema';
 import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import {
   ActivityContentField,
@@ -17,6 +16,7 @@ import { createNumberField } from '../../forms/fieldSchemas';
 import { FormScreen } from '../../forms/FormScreen';
 import { useLeaveGuard } from '../../forms/useLeaveGuard';
 import { useSchemaForm } from '../../forms/useSchemaForm';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { createId } from '../../store/createId';
 import { useAppStore, useInitialState } from '../../store/StoreContext';

@@ -1,8 +1,8 @@
 import { WEEKDAYS } from '@tsumoru/domain/days';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { requirePlus } from '../../components/paywallStore';
 import { formatWeekday } from '../../i18n/format';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { selectIsPlus } from '../../store/state';
 import { useAppState, useAppStore } from '../../store/StoreContext';
 import { Chip, Field, Row } from '../../ui';

@@ -3,12 +3,12 @@ import type { PlanItem } from '@tsumoru/schema';
 import { applyOpacity, MIN_TOUCH_SIZE, radii, spacing } from '@tsumoru/theme';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useActivityDisplay } from '../../components/ActivityRow';
 import { PlanItemCheckbox, useLoggedMinutes } from '../../components/PlanItemRow';
 import { SubjectDot } from '../../components/SubjectDot';
 import { joinDetails } from '../../i18n/format';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { createThemedStyles, Icon, Row, Text, Touchable } from '../../ui';
 
 export const WeekItem = memo(function WeekItem({

@@ -1,10 +1,10 @@
 import { PRODUCT_IDS, type PaidPlan } from '@tsumoru/schema';
 import { radii, spacing } from '@tsumoru/theme';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { LegalLinks } from '../../components/LegalLinks';
 import { closePaywall } from '../../components/paywallStore';
 import { usePurchaseFlow } from '../../components/usePurchaseFlow';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import type { Product } from '../../services/purchases';
 import { useServices } from '../../services/ServicesContext';
 import { Banner, Button, Column, createThemedStyles, Row, Text, Touchable } from '../../ui';

@@ -4,7 +4,7 @@ import { TEST_TYPES, type Test } from '@tsumoru/schema';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAppState } from '../../store/StoreContext';
 import { EmptyState, IconButton, ListScreen, SegmentedControl, TabHeader } from '../../ui';
 import { TestRow } from './TestRow';

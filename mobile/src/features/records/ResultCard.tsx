@@ -1,10 +1,10 @@
 import { findGoal } from '@tsumoru/domain/goals';
 import { getRawTarget, getStandardScoreChange, roundScore } from '@tsumoru/domain/tests';
 import type { Test, TestResult } from '@tsumoru/schema';
-import { useTranslation } from 'react-i18next';
 import { SubjectDot } from '../../components/SubjectDot';
 import { useSubject } from '../../components/useSubjectLookup';
 import { formatDifference, formatStandardScore, joinDetails } from '../../i18n/format';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { useStateFields } from '../../store/StoreContext';
 import { Badge, Card, Column, ProgressBar, Row, Text } from '../../ui';
 

@@ -1,12 +1,12 @@
 import { spacing } from '@tsumoru/theme';
 import { memo } from 'react';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getStandardScoreWarning } from '../../components/standardScoreWarning';
 import { SubjectDot } from '../../components/SubjectDot';
 import { useSubject } from '../../components/useSubjectLookup';
 import { FormTextField } from '../../forms/FormTextField';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { Column, Field, Row, Text } from '../../ui';
 import {
   DETAIL_FIELDS,

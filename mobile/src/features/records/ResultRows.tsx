@@ -1,7 +1,7 @@
 import { memo, useState } from 'react';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useSubjectLookup } from '../../components/useSubjectLookup';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { Chip, ChipGroup, Field, ListCard, SwitchRow } from '../../ui';
 import { ResultRowFields } from './ResultRowFields';
 import type { TestFormValues } from './testFormValues';

@@ -1,5 +1,5 @@
 import DatabaseZap from 'lucide-react-native/icons/database-zap';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAppStore } from '../../store/StoreContext';
 import { RecoveryScreen } from './RecoveryScreen';
 

@@ -1,8 +1,8 @@
 import { spacing } from '@tsumoru/theme';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAppState, useAppStore } from '../../store/StoreContext';
 import { Banner, createThemedStyles } from '../../ui';
 

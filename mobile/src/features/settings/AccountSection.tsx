@@ -3,10 +3,10 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
 import UserX from 'lucide-react-native/icons/user-x';
-import { useTranslation } from 'react-i18next';
 import { requirePlus } from '../../components/paywallStore';
 import { i18n } from '../../i18n';
 import { formatTimestamp, joinDetails } from '../../i18n/format';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { useServices } from '../../services/ServicesContext';
 import { requestFullSync, signOut } from '../../store/actions/account';
 import {

@@ -1,7 +1,7 @@
 import Download from 'lucide-react-native/icons/download';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { useServices } from '../../services/ServicesContext';
 import { deleteAllData } from '../../store/actions/account';
 import { useAppStore } from '../../store/StoreContext';

@@ -1,5 +1,5 @@
 import { APPEARANCE_SETTINGS, LANGUAGE_SETTINGS } from '@tsumoru/schema';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { updatePreferences } from '../../store/actions/settings';
 import { useAppState, useAppStore } from '../../store/StoreContext';
 import { Card, SectionHeader, SegmentedField } from '../../ui';

@@ -1,9 +1,9 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import { useTranslation } from 'react-i18next';
 import { openPaywall } from '../../components/paywallStore';
 import { PlusNotice } from '../../components/PlusNotice';
 import { usePurchaseFlow } from '../../components/usePurchaseFlow';
 import { formatTimestamp } from '../../i18n/format';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { useStateFields } from '../../store/StoreContext';
 import { Badge, ListCard, ListRow, Logo, SectionHeader } from '../../ui';
 

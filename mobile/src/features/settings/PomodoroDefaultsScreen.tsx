@@ -1,6 +1,5 @@
 import { getProfile } from '@tsumoru/domain/data';
 import { FormProvider } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import {
   getTimerSettingsValues,
   TimerSettingsFields,
@@ -9,6 +8,7 @@ import {
 import { FormScreen } from '../../forms/FormScreen';
 import { useLeaveGuard } from '../../forms/useLeaveGuard';
 import { useSchemaForm } from '../../forms/useSchemaForm';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { updateProfile } from '../../store/actions/settings';
 import { useAppStore, useInitialState } from '../../store/StoreContext';
 import { Text } from '../../ui';

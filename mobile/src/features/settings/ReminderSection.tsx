@@ -1,9 +1,9 @@
 import { getProfile } from '@tsumoru/domain/data';
 import { spacing } from '@tsumoru/theme';
 import Bell from 'lucide-react-native/icons/bell';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DateTimeField } from '../../components/DateTimeField';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { useServices } from '../../services/ServicesContext';
 import { requestNotificationPermission } from '../../store/actions/notifications';
 import { updateProfile } from '../../store/actions/settings';

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { LegalLinks } from '../../components/LegalLinks';
 import { NotificationBanner } from '../../components/NotificationBanner';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { Screen, ScreenHeader } from '../../ui';
 import { AccountSection } from './AccountSection';
 import { DataSection } from './DataSection';

@@ -3,7 +3,7 @@ import { formatCsv, type CsvCell } from '@tsumoru/domain/csv';
 import type { Tables } from '@tsumoru/domain/data';
 import { getLocalDay } from '@tsumoru/domain/days';
 import { sortBySubjectOrder } from '@tsumoru/domain/subjects';
-import { indexRowsById, listRows } from '@tsumoru/domain/table';
+import { findRow, listRows } from '@tsumoru/domain/table';
 import { listTestResults, listTests } from '@tsumoru/domain/tests';
 import { listTextbooks } from '@tsumoru/domain/textbooks';
 import { compareLogsNewestFirst, listMonthLogs, listStudiedMonths } from '@tsumoru/domain/totals';
@@ -23,11 +23,11 @@ function createFile<Row>(name: string, rows: readonly Row[], columns: Column<Row
 /** One file per kind of record, oldest row first, with names in place of ids. */
 export function createCsvFiles(data: Tables): CsvFile[] {
   const { t } = i18n;
-  const subjects = indexRowsById(data.subjects);
   const textbookTitles = new Map(
     listTextbooks(data).map((book) => [book.id, formatTextbookTitle(book)]),
   );
-  const getSubjectName = (row: { subjectId: string }) => subjects.get(row.subjectId)?.name;
+  const getSubjectName = (row: { subjectId: string }) =>
+    findRow(data.subjects, row.subjectId)?.name;
   const getTextbookTitle = (row: { textbookId?: string }) =>
     textbookTitles.get(row.textbookId ?? '');
   const labels = t('csv.value', { returnObjects: true });

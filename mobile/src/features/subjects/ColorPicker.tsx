@@ -1,7 +1,7 @@
 import { MIN_TOUCH_SIZE, radii, subjectColors } from '@tsumoru/theme';
 import Check from 'lucide-react-native/icons/check';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { Field, Icon, Row, Touchable } from '../../ui';
 
 const COLOR_NAMES = Object.keys(subjectColors) as (keyof typeof subjectColors)[];

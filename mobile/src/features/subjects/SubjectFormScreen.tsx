@@ -1,7 +1,6 @@
 import { isSubjectReferenced, listSubjects } from '@tsumoru/domain/subjects';
 import { findRow } from '@tsumoru/domain/table';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { createSubjectNameField, getNextSubjectColor } from '../../components/subjectInput';
 import { confirmDeletion } from '../../forms/DeleteButton';
@@ -9,6 +8,7 @@ import { FormScreen } from '../../forms/FormScreen';
 import { FormTextField } from '../../forms/FormTextField';
 import { useLeaveGuard } from '../../forms/useLeaveGuard';
 import { useSchemaForm } from '../../forms/useSchemaForm';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { removeSubject, saveSubject } from '../../store/actions/subjects';
 import { useAppState, useAppStore, useInitialState } from '../../store/StoreContext';

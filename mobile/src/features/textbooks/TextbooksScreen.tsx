@@ -2,7 +2,7 @@ import { isFinished, listTextbooks } from '@tsumoru/domain/textbooks';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppState } from '../../store/StoreContext';
 import { EmptyState, IconButton, ListScreen, ScreenHeader, SegmentedControl } from '../../ui';

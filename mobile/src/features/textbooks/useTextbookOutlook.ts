@@ -2,9 +2,9 @@ import { getLocalDay } from '@tsumoru/domain/days';
 import { findGoal } from '@tsumoru/domain/goals';
 import { estimateFinishDay } from '@tsumoru/domain/textbooks';
 import type { Textbook } from '@tsumoru/schema';
-import { useTranslation } from 'react-i18next';
 import { useGoalSummary } from '../../components/useGoalSummary';
 import { formatShortDay } from '../../i18n/format';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { useStateFields } from '../../store/StoreContext';
 
 /** When the textbook was or will be finished, and how that compares with its goal. */

@@ -2,9 +2,9 @@ import { listDayPlanItems } from '@tsumoru/domain/plans';
 import type { PlanItem } from '@tsumoru/schema';
 import { memo } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { getActivityValues, type ActivityValues } from '../../components/activityFields';
 import { useActivityDisplay } from '../../components/ActivityRow';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAppStore, useStateFields } from '../../store/StoreContext';
 import { Chip, ChipScroller, Field } from '../../ui';
 

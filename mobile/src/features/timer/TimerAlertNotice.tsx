@@ -1,6 +1,6 @@
 import Bell from 'lucide-react-native/icons/bell';
-import { useTranslation } from 'react-i18next';
 import { NotificationBanner } from '../../components/NotificationBanner';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { useServices } from '../../services/ServicesContext';
 import { requestNotificationPermission } from '../../store/actions/notifications';
 import { useAppState, useAppStore } from '../../store/StoreContext';

@@ -4,7 +4,6 @@ import { RANGES, type Draft, type PendingLog, type StudyLog, type TimerRun } fro
 import Coffee from 'lucide-react-native/icons/coffee';
 import { useEffect } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { LogFields } from '../../components/logForm/LogFields';
 import {
   createLogFormSchema,
@@ -14,6 +13,7 @@ import {
 import { showLogSavedToast } from '../../components/logForm/showLogSavedToast';
 import { useSchemaForm } from '../../forms/useSchemaForm';
 import { formatDuration, joinDetails } from '../../i18n/format';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import {
   deferTimerLog,
   dispatchTimerEvent,

@@ -3,7 +3,6 @@ import { TIMER_MODES, type TimerMode, type TimerSettings } from '@tsumoru/schema
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import {
   ActivityContentField,
   ActivitySubjectField,
@@ -18,6 +17,7 @@ import {
 } from '../../components/TimerSettingsFields';
 import { useLeaveGuard } from '../../forms/useLeaveGuard';
 import { useSchemaForm } from '../../forms/useSchemaForm';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { updatePreferences } from '../../store/actions/settings';
 import { startRun } from '../../store/actions/timer';
 import { useAppState, useAppStore, useInitialState } from '../../store/StoreContext';

@@ -8,7 +8,7 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import Timer from 'lucide-react-native/icons/timer';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAppState } from '../../store/StoreContext';
 import { createThemedStyles, Icon, Text, Touchable } from '../../ui';
 import { getPhaseLabel } from './timerText';

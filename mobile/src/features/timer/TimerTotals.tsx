@@ -1,9 +1,9 @@
 import { MINUTE_MS } from '@tsumoru/domain/days';
 import { getPendingMinutes } from '@tsumoru/domain/timer';
 import { getDayMinutes } from '@tsumoru/domain/totals';
-import { useTranslation } from 'react-i18next';
 import { Figure } from '../../components/Figure';
 import { formatDay, formatDuration } from '../../i18n/format';
+import { useTranslation } from '../../i18n/TranslationProvider';
 import { useStateFields } from '../../store/StoreContext';
 import { Card, Row } from '../../ui';
 import { useLiveTimer } from './useLiveTimer';

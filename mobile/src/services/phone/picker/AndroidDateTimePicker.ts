@@ -1,6 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../i18n/TranslationProvider';
 import type { DateTimePickerProps } from '../../types';
 import { formatPickedDate, toPickerDates } from './pickerDates';
 

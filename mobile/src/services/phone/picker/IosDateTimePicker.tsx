@@ -1,8 +1,8 @@
 import NativeDateTimePicker from '@react-native-community/datetimepicker';
 import { spacing } from '@tsumoru/theme';
 import { useContext, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../../i18n/TranslationProvider';
 import { PickerDialog, ThemeContext, useColors } from '../../../ui';
 import type { DateTimePickerProps } from '../../types';
 import { formatPickedDate, toPickerDates } from './pickerDates';

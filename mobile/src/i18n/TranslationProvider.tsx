@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+// eslint-disable-next-line no-restricted-imports -- The one call that all components share.
+import { useTranslation as useI18next, type UseTranslationResponse } from 'react-i18next';
+import { createRequiredContext } from '../lib/createRequiredContext';
+
+const [TranslationContext, useTranslation] =
+  createRequiredContext<UseTranslationResponse<'translation', undefined>>('TranslationContext');
+
+export { useTranslation };
+
+/** react-i18next's hook copies the i18next instance for every component, so it is called once. */
+export function TranslationProvider({ children }: { children: ReactNode }) {
+  return <TranslationContext value={useI18next()}>{children}</TranslationContext>;
+}
