@@ -24,9 +24,9 @@ export function listChangedCollections(change: Change): CollectionName[] {
   const { save = {}, remove = {}, derive = {}, deriveDeletions = [] } = change;
   return COLLECTION_NAMES.filter(
     (name) =>
-      name in save ||
-      name in remove ||
-      name in derive ||
+      save[name]?.length ||
+      remove[name]?.length ||
+      derive[name]?.length ||
       deriveDeletions.some((marker) => marker.collection === name),
   );
 }

@@ -1,9 +1,10 @@
 import type { Day, Draft, PlanItem } from '@tsumoru/schema';
 import { createDerivedDeletion, type Change } from './change';
+import { groupBy, memoizeByReference } from './collections';
 import { REPEAT_RULES_PARTITION, type Tables } from './data';
 import { addDays, countDaysBetween, getWeekday, getWeekStart, listDays } from './days';
 import { derivePlanItemId, getPlanDetails } from './plans';
-import { findRow, findRows, getPartition, listPartitionRows, listRows, type Table } from './table';
+import { findRow, getPartition, listPartitionRows, type Partition, type Table } from './table';
 
 const HORIZON_DAYS = 28;
 
@@ -27,7 +28,8 @@ export function getEarliestRepeatDay(today: Day): Day {
 
 function listScheduleDays(rule: Draft<PlanItem>, fromDay: Day, today: Day): Day[] {
   const firstDay = getLaterDay(rule.date, fromDay);
-  const lastDay = getRepeatHorizon(getLaterDay(rule.date, today));
+  const horizon = getRepeatHorizon(getLaterDay(rule.date, today));
+  const lastDay = rule.repeatUntil && rule.repeatUntil < horizon ? rule.repeatUntil : horizon;
   return listDays(firstDay, countDaysBetween(firstDay, lastDay) + 1);
 }
 
@@ -63,8 +65,6 @@ export function generateOccurrences(
   const expected = listScheduleDays(rule, fromDay, today)
     .filter((day) => occursOn(rule, day))
     .map((day) => createOccurrence(rule, day));
-  const expectedIds = new Set(expected.map((item) => item.id));
-  const deleted = findRows(data.deletions, expectedIds);
   const existing = listRuleItems(data.plans, rule.id);
   const currentIds = new Set(existing.filter((item) => !isStale(item, rule)).map(({ id }) => id));
   const obsolete = existing.filter(
@@ -74,13 +74,19 @@ export function generateOccurrences(
       !occursOn(rule, item.date),
   );
   return {
-    derive: { plans: expected.filter(({ id }) => !deleted.has(id) && !currentIds.has(id)) },
+    derive: {
+      plans: expected.filter(({ id }) => !currentIds.has(id) && !findRow(data.deletions, id)),
+    },
     deriveDeletions: obsolete.map((item) => createDerivedDeletion('plans', item)),
   };
 }
 
+const groupItemsByRule = memoizeByReference((partition: Partition<PlanItem>) =>
+  groupBy(listPartitionRows(partition), (item) => item.ruleId),
+);
+
 function listRuleItems(plans: Table<PlanItem>, ruleId: string): PlanItem[] {
-  return listRows(plans).filter((item) => item.ruleId === ruleId);
+  return Object.values(plans).flatMap((partition) => groupItemsByRule(partition).get(ruleId) ?? []);
 }
 
 /** The other open items of `rule` from the date of `item` on. Done items are never rewritten. */

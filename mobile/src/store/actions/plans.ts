@@ -1,3 +1,4 @@
+import { listChangedCollections } from '@tsumoru/domain/change';
 import { addDays } from '@tsumoru/domain/days';
 import { listLastWeekCopies, setPlanItemDone } from '@tsumoru/domain/plans';
 import {
@@ -42,7 +43,9 @@ export function copyLastWeek(store: AppStore, weekStart: Day): string[] {
 
 function generateRuleItems(store: AppStore, rule: PlanItem, fromDay: Day): void {
   const state = store.getState();
-  store.commit(generateOccurrences(state, rule, fromDay, state.today));
+  const change = generateOccurrences(state, rule, fromDay, state.today);
+  // Most rules need nothing at a launch, and every commit re-evaluates the goals.
+  if (listChangedCollections(change).length > 0) store.commit(change);
 }
 
 export function createRepeatRule(store: AppStore, item: Draft<PlanItem>, weekdays: number[]): void {

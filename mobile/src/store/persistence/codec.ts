@@ -12,13 +12,10 @@ import * as z from 'zod';
 
 const rowSchemas = { ...recordSchemas, deletions: deletionMarkerSchema, outbox: outboxEntrySchema };
 
-const getShardSchema = memoizeByReference((rowSchema: z.ZodType<Row, Row>) => z.array(rowSchema));
-
-/** A compiled schema validates about ten times faster, but compiling costs more than a few rows. */
-const getCompiledSchema = memoizeByReference((schema: z.ZodType<Row[], Row[]>) =>
-  z.compile(schema),
+// Launch validates every stored row, and a compiled schema does that about ten times faster.
+const getShardSchema = memoizeByReference((rowSchema: z.ZodType<Row, Row>) =>
+  z.compile(z.array(rowSchema)),
 );
-const MIN_COMPILED_TEXT_LENGTH = 10_000;
 
 /** Returns `undefined` if `text` is not JSON or does not match `schema`. */
 export function decodeJson<Value>(
@@ -35,11 +32,7 @@ export function decodeJson<Value>(
 }
 
 export function decodeShard(tableName: TableName, text: string): Row[] | undefined {
-  const schema = getShardSchema(rowSchemas[tableName]);
-  return decodeJson(
-    text.length < MIN_COMPILED_TEXT_LENGTH ? schema : getCompiledSchema(schema),
-    text,
-  );
+  return decodeJson(getShardSchema(rowSchemas[tableName]), text);
 }
 
 export function decodeDocument(name: DocumentName, text: string): unknown {
