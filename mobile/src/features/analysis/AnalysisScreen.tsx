@@ -13,6 +13,12 @@ import { SubjectShareCard } from './SubjectShareCard';
 
 const PERIOD_LENGTHS = [7, 30];
 
+/** The score charts start below the visible area, so they must not delay the first frame. */
+function DeferredScoreSection() {
+  const isFirstFrameDrawn = useDeferredValue(true, false);
+  return isFirstFrameDrawn ? <ScoreSection /> : null;
+}
+
 export function AnalysisScreen() {
   const { t } = useTranslation();
   const data = useStateFields('logs', 'subjects', 'today');
@@ -20,9 +26,6 @@ export function AnalysisScreen() {
   const [{ dayCount, offset }, setPeriod] = useState({ dayCount: 7, offset: 0 });
   const lastDay = addDays(data.today, offset * dayCount);
   const days = listDaysEndingOn(lastDay, dayCount);
-
-  // The score charts start below the visible area, so they must not delay the first frame.
-  const isFirstFrameDrawn = useDeferredValue(true, false);
 
   const header = (
     <TabHeader title={t('tabs.Analysis')}>
@@ -45,7 +48,7 @@ export function AnalysisScreen() {
         onStep={(step) => setPeriod({ dayCount, offset: offset + step })}
       />
       <SubjectShareCard logs={days.flatMap((day) => listDayLogs(data.logs, day))} />
-      {isFirstFrameDrawn && <ScoreSection />}
+      <DeferredScoreSection />
       <AdSlot />
     </Screen>
   );
