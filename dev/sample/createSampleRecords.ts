@@ -17,6 +17,8 @@ import { createRandom, type Random } from './random';
 
 const TYPICAL_LOGS_PER_DAY = 9;
 const PLAN_ITEMS_PER_DAY = 3;
+const RULES_PER_TERM = 5;
+const TERM_DAYS = 90;
 /** Larger samples get more logs per day instead of a longer history. */
 const MAX_HISTORY_DAYS = 3650;
 const THREE_YEARS_DAYS = 1095;
@@ -25,6 +27,7 @@ export interface SampleOptions {
   seed: number;
   logCount: number;
   planCount: number;
+  ruleCount?: number;
   testCount: number;
   language: keyof typeof SAMPLE_TEXT;
 }
@@ -96,6 +99,25 @@ function createPlans({ random, today, subjects, planCount }: Context): Draft<Pla
       date,
       plannedMinutes: random.pickItem([30, 40, 45, 60, 75]),
       done: date < today && random.pickInteger(1, 5) > 1,
+      createdAt: index,
+    };
+  });
+}
+
+/** Only the rules of the current term are still running. The app generates their items. */
+function createRepeatRules({ random, today, subjects, ruleCount = 0 }: Context): Draft<PlanItem>[] {
+  return Array.from({ length: ruleCount }, (_, index) => {
+    const subject = random.pickItem(subjects);
+    const termsAgo = Math.floor(index / RULES_PER_TERM);
+    return {
+      id: random.createId(),
+      subjectId: subject.id,
+      content: random.pickItem(subject.contents),
+      date: addDays(today, -(termsAgo + 1) * TERM_DAYS),
+      plannedMinutes: 30,
+      repeatWeekdays: [random.pickInteger(1, 3), random.pickInteger(4, 7)],
+      repeatUntil: termsAgo > 0 ? addDays(today, -termsAgo * TERM_DAYS) : undefined,
+      done: false,
       createdAt: index,
     };
   });
@@ -178,7 +200,7 @@ export function createSampleRecords(options: SampleOptions, today: Day): Require
     subjects,
     logs,
     textbooks,
-    plans: createPlans(context),
+    plans: [...createPlans(context), ...createRepeatRules(context)],
     goals: createGoals(context, textbooks),
     ...createTestsAndResults(context),
   };

@@ -52,6 +52,21 @@ for (const colorScheme of ['light', 'dark']) {
       expect(await listSeriousViolations(page)).toEqual([]);
     });
 
+    test('timer confirmation', async ({ app, page }) => {
+      await app.launchWith();
+      await app.pressButtons('Timer', 'Start');
+      await page.clock.fastForward('26:00');
+      await app.getField('Minutes').waitFor();
+      expect(await listSeriousViolations(page)).toEqual([]);
+    });
+
+    test('load error', async ({ app, page }) => {
+      await app.launchWith();
+      await app.writeStorageAndRelaunch({ 'tsumoru:format': '99' });
+      await app.getText('Update Tsumoru').waitFor();
+      expect(await listSeriousViolations(page)).toEqual([]);
+    });
+
     for (const [routeName, steps] of Object.entries(ROUTES)) {
       test(routeName, async ({ app, page }) => {
         await page.goto('/?sample=100');
