@@ -12,6 +12,8 @@ import { updateProfile } from '../../store/actions/settings';
 import { useAppState, useAppStore, useToday } from '../../store/StoreContext';
 import { CardButton, Icon, Text } from '../../ui';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 function DaysLeft({ count }: { count: number }) {
   const { t } = useTranslation();
   if (count <= 0) {
@@ -53,7 +55,7 @@ export function ExamCountdown() {
         <Text variant="bodyMedium" fill>
           {joinDetails(
             t(stage === 'examPrep' ? 'home.entranceExam' : 'home.exam'),
-            formatShortDay(examDate, today),
+            formatShortDay(examDate, today).replaceAll(' ', NO_BREAK_SPACE),
           )}
         </Text>
         <DaysLeft count={countDaysBetween(today, examDate)} />
