@@ -78,6 +78,25 @@ test('a build without a PurchaseService says that purchases are unavailable', as
   await pressControl('Close');
 });
 
+// On a phone, a tab that is not shown is suspended, which must not block deferred updates.
+describe('a log saved while Home is frozen', () => {
+  beforeEach(async () => {
+    await launchApp();
+    await pressControl('Analysis', 'tab');
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+    for (const name of ['Add log', '45', 'Save']) await pressControl(name);
+  });
+
+  test('is confirmed by a toast', () => {
+    expect(screen.getByText('Log saved')).toBeOnTheScreen();
+  });
+
+  test('is listed when Home is shown again', async () => {
+    await pressControl('Home', 'tab');
+    expect(screen.getByText('Logged today')).toBeOnTheScreen();
+  });
+});
+
 test('the language follows the phone', async () => {
   await launchApp({ getLocale: () => 'ja-JP' });
   expect(screen.getByRole('tab', { name: 'ホーム' })).toBeOnTheScreen();

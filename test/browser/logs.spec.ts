@@ -140,3 +140,10 @@ test.describe('history', () => {
     await expect(app.getByTestId('best-streak')).toHaveText('Best streak: 2 days');
   });
 });
+
+test('a control shrinks while it is pressed', async ({ app, page }) => {
+  await app.launchWith();
+  await app.getControl('Add log').hover();
+  await page.mouse.down();
+  await expect(app.getControl('Add log')).toHaveCSS('transform', 'matrix(0.97, 0, 0, 0.97, 0, 0)');
+});

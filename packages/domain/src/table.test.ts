@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { listRows, SHARD_CAPACITY, updateTable } from './table';
+import { findRow, hasRows, listIdIndexes, listRows, SHARD_CAPACITY, updateTable } from './table';
 
 const getPartitionKey = (row) => row.month;
 const idArbitrary = fc.nat(20).map(String);
@@ -8,12 +8,13 @@ const rowArbitrary = fc.record({
   month: fc.constantFrom('a', 'b'),
   value: fc.nat(),
 });
+const updatesArbitrary = fc.array(fc.tuple(fc.array(rowArbitrary), fc.array(idArbitrary)));
 const createRows = (rowCount) =>
   Array.from({ length: rowCount }, (_, index) => ({ id: String(index), month: 'a' }));
 
 test('behaves like a map from id to row', () => {
   fc.assert(
-    fc.property(fc.array(fc.tuple(fc.array(rowArbitrary), fc.array(idArbitrary))), (updates) => {
+    fc.property(updatesArbitrary, (updates) => {
       let table = {};
       const expected = new Map();
       for (const [upserts, removedIds] of updates) {
@@ -25,6 +26,33 @@ test('behaves like a map from id to row', () => {
       expect(listRows(table).toSorted(compareIds)).toEqual([...expected.values()].sort(compareIds));
     }),
   );
+});
+
+test('findRow agrees with a scan of the rows after every update', () => {
+  fc.assert(
+    fc.property(updatesArbitrary, idArbitrary, (updates, id) => {
+      let table = {};
+      for (const [upserts, removedIds] of updates) {
+        table = updateTable(table, upserts, removedIds, getPartitionKey);
+        expect(findRow(table, id)).toBe(listRows(table).find((row) => row.id === id));
+      }
+    }),
+  );
+});
+
+test('an update keeps the id index of an untouched partition', () => {
+  const table = updateTable({}, createRows(3), [], getPartitionKey);
+  const updated = updateTable(table, [{ id: 'new', month: 'b' }], [], getPartitionKey);
+  expect(listIdIndexes(updated)[0]).toBe(listIdIndexes(table)[0]);
+});
+
+test.each([
+  [SHARD_CAPACITY + 1, true],
+  [SHARD_CAPACITY, false],
+])('hasRows of %i rows without their first shard is %s', (rowCount, expected) => {
+  const table = updateTable({}, createRows(rowCount), [], getPartitionKey);
+  const removedIds = table.a[0].map(({ id }) => id);
+  expect(hasRows(updateTable(table, [], removedIds, getPartitionKey))).toBe(expected);
 });
 
 test('splits a partition into shards of SHARD_CAPACITY rows', () => {

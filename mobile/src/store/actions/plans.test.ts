@@ -67,6 +67,13 @@ describe('a Monday, Wednesday, Friday rule', () => {
       { numRuns: 40 },
     ));
 
+  test('commits nothing when its items already exist', () => {
+    const listener = jest.fn();
+    store.subscribe(listener);
+    extendRepeatRules(store);
+    expect(listener).not.toHaveBeenCalled();
+  });
+
   test('generates nothing during a lapse', async () => {
     await openAppAfter(70, 'free');
     expect(listWeekdays(store.getState().today)).toEqual([]);
