@@ -104,6 +104,13 @@ function createPlans({ random, today, subjects, planCount }: Context): Draft<Pla
   });
 }
 
+/** Links each log to a done plan item of the same day and subject, if there is one. */
+function linkLogsToPlans(logs: Draft<StudyLog>[], plans: Draft<PlanItem>[]): Draft<StudyLog>[] {
+  const getKey = ({ date, subjectId }: { date: Day; subjectId: string }) => `${date}/${subjectId}`;
+  const itemIds = new Map(plans.filter((item) => item.done).map((item) => [getKey(item), item.id]));
+  return logs.map((log) => ({ ...log, planItemId: itemIds.get(getKey(log)) }));
+}
+
 /** Only the rules of the current term are still running. The app generates their items. */
 function createRepeatRules({ random, today, subjects, ruleCount = 0 }: Context): Draft<PlanItem>[] {
   return Array.from({ length: ruleCount }, (_, index) => {
@@ -195,12 +202,13 @@ export function createSampleRecords(options: SampleOptions, today: Day): Require
   }));
   const context = { ...options, random, today, subjects };
   const { logs, textbooks } = createLogsAndTextbooks(context);
+  const plans = createPlans(context);
   return {
     profile: [{ ...DEFAULT_PROFILE, stage: 'examPrep', examDate: addDays(today, 48) }],
     subjects,
-    logs,
+    logs: linkLogsToPlans(logs, plans),
     textbooks,
-    plans: [...createPlans(context), ...createRepeatRules(context)],
+    plans: [...plans, ...createRepeatRules(context)],
     goals: createGoals(context, textbooks),
     ...createTestsAndResults(context),
   };

@@ -2,7 +2,7 @@ import { applyChange } from '@tsumoru/domain/applyChange';
 import { isOnboarded } from '@tsumoru/domain/data';
 import { getLocalDay } from '@tsumoru/domain/days';
 import type { Services } from '../../mobile/src/services/types';
-import { loadData } from '../../mobile/src/store/persistence/loadData';
+import { createAppStore } from '../../mobile/src/store/createAppStore';
 import { applyWrites, diffData } from '../../mobile/src/store/persistence/transaction';
 import { createSampleRecords, type SampleOptions } from './createSampleRecords';
 
@@ -11,11 +11,10 @@ export async function fillEmptyStorage(
   { storage, clock }: Services,
   options: SampleOptions,
 ): Promise<void> {
-  const loaded = await loadData(storage);
-  if (loaded.status !== 'ready' || isOnboarded(loaded.data)) return;
+  const store = createAppStore(storage, clock);
+  await store.load();
+  const state = store.getState();
+  if (state.loadStatus !== 'ready' || isOnboarded(state)) return;
   const save = createSampleRecords(options, getLocalDay(clock.now()));
-  await applyWrites(
-    storage,
-    diffData(loaded.data, applyChange(loaded.data, { save }, clock.now())),
-  );
+  await applyWrites(storage, diffData(state, applyChange(state, { save }, clock.now())));
 }

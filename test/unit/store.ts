@@ -6,6 +6,12 @@ import { diffData } from '../../mobile/src/store/persistence/transaction';
 import { createMemoryStorage } from './memoryStorage';
 import { buildData, NOW } from './records';
 
+/** Launch detects the first. The second is detected when its rows are first read. */
+export const CORRUPT_SHARD_TEXTS = {
+  'without a summary': '[{"id":',
+  'with a valid summary': '{"daysOfMonth":[7],"planItemMinutes":[]}\n[{"id":',
+};
+
 export function createManualClock(wallMs = NOW) {
   let monotonicMs = 0;
   return {
@@ -23,9 +29,9 @@ export function createManualClock(wallMs = NOW) {
 
 /** The `[key, value]` pairs under which `data` is stored. */
 export function toStorageEntries(data) {
-  return diffData(EMPTY_DATA, data).map(({ operation, value }) => [
+  return diffData(EMPTY_DATA, data).map(({ operation, encodeValue }) => [
     operation.key,
-    JSON.stringify(value),
+    encodeValue(),
   ]);
 }
 

@@ -2,6 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { LoadErrorScreen } from '../features/recovery/LoadErrorScreen';
 import { useServices } from '../services/ServicesContext';
 import { useAppState, useAppStore } from '../store/StoreContext';
+import { preloadPartitions } from './preloadPartitions';
 import { watchAchievements } from './watchAchievements';
 import { watchClock } from './watchClock';
 import { watchCloud } from './watchCloud';
@@ -19,6 +20,7 @@ export function LaunchGate({ children }: { children: ReactNode }) {
     if (loadStatus !== 'loading') services.hideSplash();
     if (loadStatus !== 'ready') return;
     return combineSubscriptions(
+      preloadPartitions(store),
       watchClock(store),
       watchNotifications(store, services.notifications),
       watchAchievements(store),

@@ -28,11 +28,22 @@ export function watchCloud(
   let uploadTimeout: ReturnType<typeof setTimeout> | undefined;
 
   async function prepareFirstSync() {
-    const state = store.getState();
-    const { link } = state.backup;
-    // A full comparison brings back the records of a quarantined value from the cloud.
-    if (link && selectHasNewQuarantine(state)) updateBackupState(store, { link: createLink(link) });
+    if (selectHasNewQuarantine(store.getState())) resetLink();
     await refreshAccount();
+  }
+
+  /** The next sync then compares every record, which restores those of a quarantined value. */
+  function resetLink() {
+    const { link } = store.getState().backup;
+    if (link) updateBackupState(store, { link: createLink(link) });
+  }
+
+  /** Waits for a running sync, which would overwrite the reset cursors. */
+  function queueRestore() {
+    lastRun = lastRun.then(() => {
+      resetLink();
+      queueSync('full');
+    });
   }
 
   /** Firebase ends a sign-in when the account is deleted or its password is changed elsewhere. */
@@ -83,6 +94,9 @@ export function watchCloud(
     store.subscribe(({ backup, plusStatus }, previous) => {
       const hasPlusEnded = previous.plusStatus === 'active' && plusStatus !== 'active';
       if (backup.userId !== previous.backup.userId || hasPlusEnded) queueSync('full');
+    }),
+    store.subscribe(({ quarantineKeys }, previous) => {
+      if (quarantineKeys.length > previous.quarantineKeys.length) queueRestore();
     }),
     watchFields(store, ['syncStatus'], () => void askAboutSyncConflict(store, cloud.account)),
     watchAppState('active', () => queueSync('full')),

@@ -1,14 +1,15 @@
 import { applyChange } from '@tsumoru/domain/applyChange';
 import type { Change } from '@tsumoru/domain/change';
-import { EMPTY_DATA, TABLE_NAMES, type AppData } from '@tsumoru/domain/data';
+import { EMPTY_DATA, type AppData } from '@tsumoru/domain/data';
 import { getLocalDay } from '@tsumoru/domain/days';
 import { getPlusStatus } from '@tsumoru/domain/entitlement';
-import { listIdIndexes, type Row } from '@tsumoru/domain/table';
+import { cloneTable } from '@tsumoru/domain/table';
 import type { ClockReading } from '@tsumoru/domain/timerClock';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Clock, KeyValueStorage } from '../services/types';
+import { getQuarantineKey } from './persistence/keys';
 import { loadData } from './persistence/loadData';
-import { createRemoval, diffData } from './persistence/transaction';
+import { createMoveTransactions, createRemoval, diffData } from './persistence/transaction';
 import { createWriteQueue } from './persistence/writeQueue';
 import type { AppState, SessionState } from './state';
 
@@ -67,13 +68,27 @@ export function createAppStore(storage: KeyValueStorage, clock: Clock): AppStore
     setState({ ...data, ...getTimeDependentState(data) });
   }
 
+  /** A shard is decoded before it is changed, so the move is queued ahead of any write to `key`. */
+  function quarantineShard(key: string, text: string): void {
+    const quarantineKey = getQuarantineKey(key, api.getState().quarantineKeys.length);
+    for (const writes of createMoveTransactions(key, quarantineKey, text))
+      writeQueue.enqueue(writes);
+    // Deferred because React may be rendering. The clone drops figures cached from the summary.
+    queueMicrotask(() =>
+      setState(({ logs, quarantineKeys }) => ({
+        logs: cloneTable(logs),
+        quarantineKeys: [...quarantineKeys, quarantineKey],
+      })),
+    );
+  }
+
   async function load(): Promise<void> {
     setState({ loadStatus: 'loading' });
-    const result = await loadData(storage).catch(() => ({ status: 'readFailed' as const }));
+    const result = await loadData(storage, quarantineShard).catch(() => ({
+      status: 'readFailed' as const,
+    }));
     if (result.status !== 'ready') return setState({ loadStatus: result.status });
     const { data, quarantineKeys } = result;
-    // Builds the indexes now, so the cost of the first save does not grow with the history.
-    for (const name of TABLE_NAMES) listIdIndexes<Row>(data[name]);
     setState({ ...data, ...getTimeDependentState(data), quarantineKeys, loadStatus: 'ready' });
   }
 

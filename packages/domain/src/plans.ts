@@ -3,7 +3,8 @@ import { v5 as createNameBasedUuid } from 'uuid';
 import { compareText, memoizeByReference, sumBy } from './collections';
 import { listDayRows } from './datedRows';
 import { addDays, listDays } from './days';
-import { findRow, listPartitionRows, type Partition, type Table } from './table';
+import { getLogSummary } from './logSummary';
+import { findRow, type Partition, type Table } from './table';
 
 // Part of the stored format: changing it would duplicate every repeated and copied item.
 const PLAN_ID_NAMESPACE = '7d0c5b5e-3f0a-4c56-9a53-6a1f0f6de2b1';
@@ -21,8 +22,10 @@ export function listDayPlanItems(plans: Table<PlanItem>, day: Day): PlanItem[] {
 
 const sumMinutesByPlanItem = memoizeByReference((partition: Partition<StudyLog>) => {
   const sums = new Map<string, number>();
-  for (const { planItemId, minutes } of listPartitionRows(partition)) {
-    if (planItemId) sums.set(planItemId, (sums.get(planItemId) ?? 0) + minutes);
+  for (const shard of partition) {
+    for (const [planItemId, minutes] of getLogSummary(shard).planItemMinutes) {
+      sums.set(planItemId, (sums.get(planItemId) ?? 0) + minutes);
+    }
   }
   return sums;
 });

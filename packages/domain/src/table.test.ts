@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { findRow, hasRows, listIdIndexes, listRows, SHARD_CAPACITY, updateTable } from './table';
+import { findRow, getIdIndex, hasRows, listRows, SHARD_CAPACITY, updateTable } from './table';
 
 const getPartitionKey = (row) => row.month;
 const idArbitrary = fc.nat(20).map(String);
@@ -43,7 +43,7 @@ test('findRow agrees with a scan of the rows after every update', () => {
 test('an update keeps the id index of an untouched partition', () => {
   const table = updateTable({}, createRows(3), [], getPartitionKey);
   const updated = updateTable(table, [{ id: 'new', month: 'b' }], [], getPartitionKey);
-  expect(listIdIndexes(updated)[0]).toBe(listIdIndexes(table)[0]);
+  expect(getIdIndex(updated.a)).toBe(getIdIndex(table.a));
 });
 
 test.each([
@@ -51,13 +51,13 @@ test.each([
   [SHARD_CAPACITY, false],
 ])('hasRows of %i rows without their first shard is %s', (rowCount, expected) => {
   const table = updateTable({}, createRows(rowCount), [], getPartitionKey);
-  const removedIds = table.a[0].map(({ id }) => id);
+  const removedIds = table.a[0].rows.map(({ id }) => id);
   expect(hasRows(updateTable(table, [], removedIds, getPartitionKey))).toBe(expected);
 });
 
 test('splits a partition into shards of SHARD_CAPACITY rows', () => {
   const table = updateTable({}, createRows(SHARD_CAPACITY * 2 + 1), [], getPartitionKey);
-  expect(table.a.map((shard) => shard.length)).toEqual([SHARD_CAPACITY, SHARD_CAPACITY, 1]);
+  expect(table.a.map((shard) => shard.rows.length)).toEqual([SHARD_CAPACITY, SHARD_CAPACITY, 1]);
 });
 
 test('an update keeps the identity of untouched shards', () => {

@@ -1,3 +1,4 @@
+import type { LogSummary } from '@tsumoru/schema';
 import { groupBy, memoizeByReference } from './collections';
 
 export interface Row {
@@ -5,7 +6,13 @@ export interface Row {
 }
 
 /** The unit of storage: one shard is one stored value. */
-export type Shard<T> = readonly T[];
+export interface Shard<T> {
+  /** Stored logs are decoded when this is first read. */
+  readonly rows: readonly T[];
+  /** Present only on stored logs that have not been decoded yet. */
+  readonly storedSummary?: LogSummary;
+}
+
 export type Partition<T> = readonly Shard<T>[];
 
 /**
@@ -17,6 +24,7 @@ export type Table<T> = Readonly<Record<string, Partition<T>>>;
 /** The largest valid record serializes to about 7 KB, so a full shard stays below 1 MB. */
 export const SHARD_CAPACITY = 100;
 
+export const EMPTY_SHARD: Shard<never> = { rows: [] };
 const EMPTY_PARTITION: Partition<never> = [];
 
 export function getPartition<T>(table: Table<T>, partitionKey: string): Partition<T> {
@@ -32,25 +40,34 @@ export function listPartitionsDescending<T>(table: Table<T>): Partition<T>[] {
 }
 
 export const listPartitionRows = memoizeByReference(<T>(partition: Partition<T>): readonly T[] =>
-  ([] as T[]).concat(...partition),
+  ([] as T[]).concat(...partition.map((shard) => shard.rows)),
+);
+
+const listShards = memoizeByReference(<T>(table: Table<T>): readonly Shard<T>[] =>
+  Object.values(table).flat(),
 );
 
 export const listRows = memoizeByReference(<T>(table: Table<T>): readonly T[] =>
-  Object.values(table).flat(2),
+  listShards(table).flatMap((shard) => shard.rows),
 );
 
-export function hasRows<T>(table: Table<T>): boolean {
-  return Object.values(table).some((partition) => partition.some((shard) => shard.length > 0));
+/** The same shards under new references, so every value cached for `table` is computed again. */
+export function cloneTable<T>(table: Table<T>): Table<T> {
+  return Object.fromEntries(Object.entries(table).map(([key, partition]) => [key, [...partition]]));
 }
 
-const getIdIndex = memoizeByReference(<T extends Row>(partition: Partition<T>) => {
+export function hasRows<T>(table: Table<T>): boolean {
+  return listShards(table).some((shard) => shard.rows.length > 0);
+}
+
+export const getIdIndex = memoizeByReference(<T extends Row>(partition: Partition<T>) => {
   const rowsById = new Map<string, T>();
   for (const row of listPartitionRows(partition)) rowsById.set(row.id, row);
   return rowsById;
 });
 
 /** One index per partition. An update rebuilds only those of the partitions that it changed. */
-export const listIdIndexes = memoizeByReference(
+const listIdIndexes = memoizeByReference(
   <T extends Row>(table: Table<T>): ReadonlyMap<string, T>[] =>
     Object.values(table).map(getIdIndex),
 );
@@ -74,8 +91,8 @@ export function findRows<T extends Row>(table: Table<T>, ids: Iterable<string>):
 function removeFromPartition<T extends Row>(partition: Partition<T>, rows: T[]): Partition<T> {
   const removed = new Set(rows);
   return partition.map((shard) => {
-    const remaining = shard.filter((row) => !removed.has(row));
-    return remaining.length === shard.length ? shard : remaining;
+    const remaining = shard.rows.filter((row) => !removed.has(row));
+    return remaining.length === shard.rows.length ? shard : { rows: remaining };
   });
 }
 
@@ -83,9 +100,9 @@ function addToPartition<T>(partition: Partition<T>, rows: T[]): Partition<T> {
   const shards = [...partition];
   const remaining = [...rows];
   for (let index = 0; remaining.length > 0; index++) {
-    const shard = shards[index] ?? [];
-    const freeCapacity = SHARD_CAPACITY - shard.length;
-    if (freeCapacity > 0) shards[index] = [...shard, ...remaining.splice(0, freeCapacity)];
+    const shard = shards[index] ?? EMPTY_SHARD;
+    const addedRows = remaining.splice(0, SHARD_CAPACITY - shard.rows.length);
+    if (addedRows.length > 0) shards[index] = { rows: [...shard.rows, ...addedRows] };
   }
   return shards;
 }

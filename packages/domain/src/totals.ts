@@ -2,14 +2,15 @@ import type { Day, StudyLog } from '@tsumoru/schema';
 import { compareText, memoizeByReference, sumBy } from './collections';
 import { listDayRows } from './datedRows';
 import { addDays, getDayOfMonth, getLocalTime, getMonth, getMonthStart, type Month } from './days';
+import { getLogSummary } from './logSummary';
 import { getPartition, listPartitionRows, type Partition, type Table } from './table';
 
 type Logs = Table<StudyLog>;
 
-const getStudiedDaysOfMonth = memoizeByReference((partition: Partition<StudyLog>) => {
-  const days = new Set(listPartitionRows(partition).map((log) => log.date));
-  return new Set([...days].map(getDayOfMonth));
-});
+const getStudiedDaysOfMonth = memoizeByReference(
+  (partition: Partition<StudyLog>) =>
+    new Set(partition.flatMap((shard) => getLogSummary(shard).daysOfMonth)),
+);
 
 function getSortTime(log: StudyLog): string {
   return log.startTime ?? getLocalTime(log.createdAt);
@@ -51,7 +52,7 @@ export function getDayMinutes(logs: Logs, day: Day, subjectId?: string): number 
 /** Months that have at least one log, oldest first. */
 export function listStudiedMonths(logs: Logs): Month[] {
   return Object.keys(logs)
-    .filter((month) => listMonthLogs(logs, month).length > 0)
+    .filter((month) => getStudiedDaysOfMonth(getPartition(logs, month)).size > 0)
     .sort();
 }
 

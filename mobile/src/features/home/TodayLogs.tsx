@@ -52,6 +52,6 @@ const LogList = memo(function LogList({ logs, today }: Pick<AppState, 'logs' | '
 });
 
 export function TodayLogs() {
-  // A closing form uncovers this list last, so its new row must not delay the start of that.
+  // Rendering a new row must not delay closing the form, which uncovers this list last.
   return <LogList {...useDeferredValue(useStateFields('logs', 'today'))} />;
 }

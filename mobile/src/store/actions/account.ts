@@ -1,4 +1,5 @@
 import { EMPTY_DATA, EMPTY_TABLES } from '@tsumoru/domain/data';
+import { listRows } from '@tsumoru/domain/table';
 import type { Account, AccountService } from '../../services/cloud';
 import type { Services } from '../../services/types';
 import { createLink, updateBackupState } from '../backup/syncSession';
@@ -58,6 +59,10 @@ async function findDeletionEpoch(store: AppStore, { cloud, network }: Services, 
 
 /** Wipes the phone and records the cloud deletion, which the next sync performs first. */
 export async function deleteAllData(store: AppStore, services: Services): Promise<void> {
+  // Decodes every shard first, so that `quarantineKeys` below includes any unreadable one.
+  listRows(store.getState().logs);
+  await store.flush();
+
   const { userId } = store.getState().backup;
   const requests = userId
     ? [{ userId, epoch: await findDeletionEpoch(store, services, userId) }]

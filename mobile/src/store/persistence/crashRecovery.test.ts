@@ -2,11 +2,10 @@ import { addDays, MINUTE_MS } from '@tsumoru/domain/days';
 import fc from 'fast-check';
 import { createMemoryStorage } from '../../../../test/unit/memoryStorage';
 import { buildGoal, buildLog, buildTextbook, TODAY } from '../../../../test/unit/records';
-import { createTestStore, serializeData } from '../../../../test/unit/store';
+import { createTestStore, launchStore, serializeData } from '../../../../test/unit/store';
 import { commitLog, deleteLog } from '../actions/logs';
 import { saveTextbook } from '../actions/textbooks';
 import { dispatchTimerEvent, getQuickSetup, saveTimerLog, startRun } from '../actions/timer';
-import { loadData } from './loadData';
 
 const ACTION_COUNT = 1200;
 const textbook = buildTextbook({ id: 'book' });
@@ -40,7 +39,7 @@ async function recordSnapshots(storage, operation) {
 }
 
 async function relaunchFrom(snapshot) {
-  return serializeData((await loadData(createMemoryStorage(snapshot))).data);
+  return serializeData((await launchStore(createMemoryStorage(snapshot))).getState());
 }
 
 function createLinkedDevice() {
@@ -78,7 +77,7 @@ test('a second kill during journal replay still recovers the whole action', asyn
     return device.store.flush();
   });
   const storage = createMemoryStorage(journalOnly);
-  const replaySnapshots = await recordSnapshots(storage, () => loadData(storage));
+  const replaySnapshots = await recordSnapshots(storage, () => launchStore(storage));
 
   const recoveredStates = await Promise.all(replaySnapshots.map(relaunchFrom));
   expect(new Set(recoveredStates)).toEqual(new Set([serializeData(device.store.getState())]));

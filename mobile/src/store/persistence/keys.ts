@@ -7,7 +7,7 @@ export const FORMAT_VERSION_KEY = `${PREFIX}:format`;
 export const JOURNAL_KEY = `${PREFIX}:journal`;
 const QUARANTINE_PREFIX = `${PREFIX}:quarantine:`;
 
-interface ShardAddress {
+export interface ShardAddress {
   tableName: TableName;
   partitionKey: string;
   shardIndex: number;

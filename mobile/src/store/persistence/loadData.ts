@@ -1,8 +1,7 @@
-import { EMPTY_DATA, type AppData, type TableName } from '@tsumoru/domain/data';
-import type { Row } from '@tsumoru/domain/table';
-import type { DocumentName } from '@tsumoru/schema';
+import type { AppData } from '@tsumoru/domain/data';
 import type { KeyValueStorage } from '../../services/types';
-import { decodeDocument, decodeJson, decodeShard } from './codec';
+import { decodeJson } from './codec';
+import { decodeData, type StoredValues, type UnreadableShardListener } from './decodeData';
 import {
   FORMAT_VERSION_KEY,
   getQuarantineKey,
@@ -13,8 +12,6 @@ import {
 } from './keys';
 import { getLatestVersion, MIGRATIONS, runMigrations } from './migrations';
 import { applyWrites, journalSchema, replayOperation, type KeyWrite } from './transaction';
-
-type StoredValues = Map<string, string>;
 
 type LoadResult =
   { status: 'ready'; data: AppData; quarantineKeys: string[] } | { status: 'newerFormat' };
@@ -56,35 +53,10 @@ async function replayJournal(storage: KeyValueStorage, journalText: string): Pro
   await storage.removeMany([JOURNAL_KEY]);
 }
 
-function decodeData(values: StoredValues): { data: AppData; unreadable: StoredValues } {
-  const tables: Partial<Record<TableName, Record<string, Row[][]>>> = {};
-  const documents: Partial<Record<DocumentName, unknown>> = {};
-  const unreadable: StoredValues = new Map();
-
-  for (const [key, text] of values) {
-    const documentName = parseDocumentKey(key);
-    const address = parseShardKey(key);
-    const document = documentName && decodeDocument(documentName, text);
-    const rows = address && decodeShard(address.tableName, text);
-    if (documentName && document !== undefined) {
-      documents[documentName] = document;
-    } else if (address && rows) {
-      const table = (tables[address.tableName] ??= {});
-      const shards = (table[address.partitionKey] ??= []);
-      // An empty shard has no key, which leaves gaps between the stored indexes.
-      while (shards.length < address.shardIndex) shards.push([]);
-      shards[address.shardIndex] = rows;
-    } else {
-      unreadable.set(key, text);
-    }
-  }
-  // Each value was validated against the schema of the table or document that it is assigned to.
-  return { data: { ...EMPTY_DATA, ...tables, ...documents } as AppData, unreadable };
-}
-
 /** Rejects if `storage` fails, in which case no stored record has been lost or replaced. */
 export async function loadData(
   storage: KeyValueStorage,
+  onUnreadableShard: UnreadableShardListener,
   migrations = MIGRATIONS,
 ): Promise<LoadResult> {
   const latestVersion = getLatestVersion(migrations);
@@ -99,7 +71,7 @@ export async function loadData(
 
   const keys = await storage.getAllKeys();
   const dataKeys = keys.filter((key) => parseDocumentKey(key) ?? parseShardKey(key));
-  const { data, unreadable } = decodeData(await readValues(storage, dataKeys));
+  const { data, unreadable } = decodeData(await readValues(storage, dataKeys), onUnreadableShard);
   for (const [key, text] of unreadable) await quarantineValue(storage, key, text);
   if (!header.has(FORMAT_VERSION_KEY)) {
     await storage.setItem(FORMAT_VERSION_KEY, String(latestVersion));

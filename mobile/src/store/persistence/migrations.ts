@@ -5,7 +5,10 @@ import { FORMAT_VERSION_KEY } from './keys';
 type Migration = (storage: KeyValueStorage) => Promise<void>;
 
 /** `MIGRATIONS[n]` converts format `n + 1` to format `n + 2`. */
-export const MIGRATIONS: Migration[] = [];
+export const MIGRATIONS: Migration[] = [
+  // Format 2 adds an optional summary line to a shard of logs, so every older value is valid.
+  () => Promise.resolve(),
+];
 
 export function getLatestVersion(migrations: Migration[]): number {
   return migrations.length + 1;

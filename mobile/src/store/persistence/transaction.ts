@@ -1,10 +1,10 @@
 import { TABLE_NAMES, type AppData, type TableName } from '@tsumoru/domain/data';
-import { getPartition, type Row, type Shard, type Table } from '@tsumoru/domain/table';
+import { EMPTY_SHARD, getPartition, type Row, type Shard, type Table } from '@tsumoru/domain/table';
 import { DOCUMENT_NAMES } from '@tsumoru/schema';
 import * as z from 'zod';
 import type { KeyValueStorage } from '../../services/types';
-import { decodeJson } from './codec';
-import { getDocumentKey, getShardKey, JOURNAL_KEY } from './keys';
+import { decodeJson, encodeShard, getRowsLine } from './codec';
+import { getDocumentKey, getShardKey, JOURNAL_KEY, type ShardAddress } from './keys';
 
 // Loose on purpose: a journal is replayed before migrations, so its rows may be in an older format.
 const rowsSchema = z.array(z.looseObject({ id: z.string() }));
@@ -28,24 +28,40 @@ export type Operation =
   | { type: 'remove'; key: string }
   | { type: 'patch'; key: string; upserts: Row[]; removedIds: string[] };
 
-/** `operation` is the journal's compact description of how `value` is reached. */
 export interface KeyWrite {
+  /** The journal's compact description of this write. */
   operation: Operation;
-  value?: unknown;
+  /** Returns the text to store. Absent for a removal. */
+  encodeValue?: () => string;
 }
 
 export function createRemoval(key: string): KeyWrite {
   return { operation: { type: 'remove', key } };
 }
 
-function diffShard(key: string, previous: Shard<Row>, next: Shard<Row>): KeyWrite[] {
+function createJsonWrite(key: string, value: unknown): KeyWrite {
+  return { operation: { type: 'set', key, value }, encodeValue: () => JSON.stringify(value) };
+}
+
+/** Two single-key transactions, which need no journal and so keep `text` exactly as it is. */
+export function createMoveTransactions(fromKey: string, toKey: string, text: string): KeyWrite[][] {
+  const copy: KeyWrite = {
+    operation: { type: 'set', key: toKey, value: text },
+    encodeValue: () => text,
+  };
+  return [[copy], [createRemoval(fromKey)]];
+}
+
+function diffShard(address: ShardAddress, previous: Shard<Row>, next: Shard<Row>): KeyWrite[] {
   if (previous === next) return [];
-  if (next.length === 0) return previous.length === 0 ? [] : [createRemoval(key)];
-  const previousRows = new Set(previous);
-  const nextIds = new Set(next.map((row) => row.id));
-  const upserts = next.filter((row) => !previousRows.has(row));
-  const removedIds = previous.map((row) => row.id).filter((id) => !nextIds.has(id));
-  return [{ operation: { type: 'patch', key, upserts, removedIds }, value: next }];
+  const key = getShardKey(address);
+  if (next.rows.length === 0) return previous.rows.length === 0 ? [] : [createRemoval(key)];
+  const previousRows = new Set(previous.rows);
+  const nextIds = new Set(next.rows.map((row) => row.id));
+  const upserts = next.rows.filter((row) => !previousRows.has(row));
+  const removedIds = previous.rows.map((row) => row.id).filter((id) => !nextIds.has(id));
+  const encodeValue = () => encodeShard(address.tableName, next);
+  return [{ operation: { type: 'patch', key, upserts, removedIds }, encodeValue }];
 }
 
 function diffTable(tableName: TableName, previous: Table<Row>, next: Table<Row>): KeyWrite[] {
@@ -57,10 +73,9 @@ function diffTable(tableName: TableName, previous: Table<Row>, next: Table<Row>)
     if (previousShards === nextShards) continue;
     const shardCount = Math.max(previousShards.length, nextShards.length);
     for (let shardIndex = 0; shardIndex < shardCount; shardIndex++) {
-      const key = getShardKey({ tableName, partitionKey, shardIndex });
-      writes.push(
-        ...diffShard(key, previousShards[shardIndex] ?? [], nextShards[shardIndex] ?? []),
-      );
+      const previousShard = previousShards[shardIndex] ?? EMPTY_SHARD;
+      const nextShard = nextShards[shardIndex] ?? EMPTY_SHARD;
+      writes.push(...diffShard({ tableName, partitionKey, shardIndex }, previousShard, nextShard));
     }
   }
   return writes;
@@ -70,10 +85,7 @@ function diffTable(tableName: TableName, previous: Table<Row>, next: Table<Row>)
 export function diffData(previous: AppData, next: AppData): KeyWrite[] {
   const tableWrites = TABLE_NAMES.flatMap((name) => diffTable(name, previous[name], next[name]));
   const documentWrites = DOCUMENT_NAMES.filter((name) => previous[name] !== next[name]).map(
-    (name): KeyWrite => ({
-      operation: { type: 'set', key: getDocumentKey(name), value: next[name] },
-      value: next[name],
-    }),
+    (name) => createJsonWrite(getDocumentKey(name), next[name]),
   );
   return [...tableWrites, ...documentWrites];
 }
@@ -84,20 +96,21 @@ export function replayOperation(
   storedText: string | undefined,
 ): KeyWrite | undefined {
   if (operation.type === 'remove') return { operation };
-  if (operation.type === 'set') return { operation, value: operation.value };
-  const storedRows = decodeJson(rowsSchema, storedText ?? '[]');
+  if (operation.type === 'set') return createJsonWrite(operation.key, operation.value);
+  const storedRows = decodeJson(rowsSchema, getRowsLine(storedText ?? '[]'));
   if (!storedRows) return undefined;
   const replacedIds = new Set([...operation.removedIds, ...operation.upserts.map(({ id }) => id)]);
   const keptRows = storedRows.filter((row) => !replacedIds.has(row.id));
-  return { operation, value: [...keptRows, ...operation.upserts] };
+  // These rows are not validated yet, so a shard of logs loses its summary until its next write.
+  return { operation, encodeValue: () => JSON.stringify([...keptRows, ...operation.upserts]) };
 }
 
 export async function applyWrites(storage: KeyValueStorage, writes: KeyWrite[]): Promise<void> {
   const entries: Record<string, string> = {};
   const removedKeys: string[] = [];
-  for (const { operation, value } of writes) {
-    if (operation.type === 'remove') removedKeys.push(operation.key);
-    else entries[operation.key] = JSON.stringify(value);
+  for (const { operation, encodeValue } of writes) {
+    if (encodeValue) entries[operation.key] = encodeValue();
+    else removedKeys.push(operation.key);
   }
   if (removedKeys.length > 0) await storage.removeMany(removedKeys);
   if (removedKeys.length < writes.length) await storage.setMany(entries);
