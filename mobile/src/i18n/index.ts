@@ -1,7 +1,6 @@
 import 'intl-pluralrules';
 import type { Preferences } from '@tsumoru/schema';
 import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
 import * as en from './en';
 import * as ja from './ja';
 
@@ -22,7 +21,7 @@ type JapaneseCatalogue<Catalogue> = {
 
 export const i18n = createInstance();
 
-void i18n.use(initReactI18next).init({
+void i18n.init({
   resources: {
     en: { translation: { ...en } },
     ja: { translation: { ...ja } satisfies JapaneseCatalogue<typeof en> },

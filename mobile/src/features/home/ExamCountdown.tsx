@@ -15,7 +15,7 @@ import { CardButton, Icon, Text } from '../../ui';
 const NO_BREAK_SPACE = '\u00A0';
 
 function DaysLeft({ count }: { count: number }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   if (count <= 0) {
     return (
       <Text variant="bodyBold" tone="brand">
@@ -26,6 +26,7 @@ function DaysLeft({ count }: { count: number }) {
   return (
     <Text variant="figureUnit" tone="muted">
       <Trans
+        i18n={i18n}
         i18nKey="home.daysLeft"
         count={count}
         components={{ figure: <Text variant="figure" /> }}
