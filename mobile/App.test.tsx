@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createSampleRecords } from '../dev/sample/createSampleRecords';
 import { createMemoryStorage } from '../test/unit/memoryStorage';
-import { buildData, TODAY } from '../test/unit/records';
+import { buildData, buildGoal, buildLog, buildTextbook, TODAY } from '../test/unit/records';
 import { createManualClock, toStorageEntries } from '../test/unit/store';
 import { App } from './App';
 
@@ -95,6 +95,20 @@ describe('a log saved while Home is frozen', () => {
     await pressControl('Home', 'tab');
     expect(screen.getByText('Logged today')).toBeOnTheScreen();
   });
+});
+
+test('Home shows a textbook goal without decoding old logs', async () => {
+  const parseJson = jest.spyOn(JSON, 'parse');
+  await launchApp({
+    records: {
+      textbooks: [buildTextbook({ id: 'book', title: 'Core Words' })],
+      goals: [buildGoal({ type: 'textbookFinish', textbookId: 'book', deadline: '2027-01-31' })],
+      logs: [buildLog(), buildLog({ id: 'old-log', date: '2026-06-01' })],
+    },
+  });
+  expect(screen.getByText('Core Words')).toBeOnTheScreen();
+  expect(parseJson).not.toHaveBeenCalledWith(expect.stringContaining('old-log'));
+  parseJson.mockRestore();
 });
 
 test('the language follows the phone', async () => {

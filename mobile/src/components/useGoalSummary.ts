@@ -1,4 +1,4 @@
-import { getGoalPace } from '@tsumoru/domain/goalPace';
+import { getRequiredPerDay } from '@tsumoru/domain/goalPace';
 import { measureGoal } from '@tsumoru/domain/goals';
 import { findRow } from '@tsumoru/domain/table';
 import { roundScore } from '@tsumoru/domain/tests';
@@ -8,7 +8,6 @@ import { formatDuration, formatShortDay, formatStandardScore, joinDetails } from
 import { useTranslation } from '../i18n/TranslationProvider';
 import type { AppState } from '../store/state';
 import { useStateFields } from '../store/StoreContext';
-import type { StatusTone } from '../ui';
 import { formatProgress, formatTextbookTitle } from './textbookText';
 
 const GOAL_STATE_FIELDS = ['logs', 'textbooks', 'tests', 'results', 'subjects', 'today'] as const;
@@ -25,18 +24,17 @@ interface GoalSummary extends GoalTexts {
   ratio: number;
   /** The subject's colour, if the goal has a subject. */
   color?: string;
-  paceBadge?: { label: string; tone: StatusTone };
 }
 
 function getGoalTexts(
   state: GoalState,
   goal: Goal,
   { value, target }: { value?: number; target: number },
-  requiredPerDay = 0,
 ): GoalTexts {
   const { t } = i18n;
   const subjectName = findRow(state.subjects, goal.subjectId)?.name;
   const current = value ?? 0;
+  const requiredPerDay = getRequiredPerDay(state, goal, state.today) ?? 0;
 
   switch (goal.type) {
     case 'dailyMinutes':
@@ -82,8 +80,7 @@ function getGoalTexts(
 
 export function summarizeGoal(state: GoalState, goal: Goal): GoalSummary {
   const measurement = measureGoal(state, goal, state.today);
-  const pace = getGoalPace(state, goal, state.today);
-  const texts = getGoalTexts(state, goal, measurement, pace?.requiredPerDay);
+  const texts = getGoalTexts(state, goal, measurement);
   const subjectId = goal.subjectId ?? findRow(state.textbooks, goal.textbookId)?.subjectId;
   return {
     ...texts,
@@ -91,10 +88,6 @@ export function summarizeGoal(state: GoalState, goal: Goal): GoalSummary {
       goal.status === 'active' ? texts.remainingText : i18n.t(`goals.status.${goal.status}`),
     ratio: (measurement.value ?? 0) / measurement.target,
     color: findRow(state.subjects, subjectId)?.color,
-    paceBadge: pace && {
-      label: i18n.t(pace.isOnTrack ? 'goals.onTrack' : 'goals.behind'),
-      tone: pace.isOnTrack ? 'success' : 'warning',
-    },
   };
 }
 

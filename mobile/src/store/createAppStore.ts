@@ -9,7 +9,12 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Clock, KeyValueStorage } from '../services/types';
 import { getQuarantineKey } from './persistence/keys';
 import { loadData } from './persistence/loadData';
-import { createMoveTransactions, createRemoval, diffData } from './persistence/transaction';
+import {
+  createMoveTransactions,
+  createRemoval,
+  diffData,
+  type KeyWrite,
+} from './persistence/transaction';
 import { createWriteQueue } from './persistence/writeQueue';
 import type { AppState, SessionState } from './state';
 
@@ -22,8 +27,10 @@ export interface AppStore extends Omit<StoreApi<AppState>, 'setState'> {
   load(): Promise<void>;
   /** Applies `change` to the state at once and persists it atomically in the background. */
   commit(change: Change): void;
-  /** Like `commit`, for merges and wipes. `removedKeys` are deleted in the same transaction. */
-  replaceData(data: AppData, removedKeys?: string[]): void;
+  /** Like `commit`, but stores `data` as it is, without assigning versions. */
+  replaceData(data: AppData): void;
+  /** Like `replaceData`, and deletes the quarantined values in the same transaction. */
+  resetData(data: AppData): void;
   setSession(session: Partial<SessionState>): void;
   /** Retries failed writes. Resolves to whether everything committed so far is stored. */
   flush(): Promise<boolean>;
@@ -59,27 +66,38 @@ export function createAppStore(storage: KeyValueStorage, clock: Clock): AppStore
     return { previous, current };
   }
 
-  function replaceData(data: AppData, removedKeys: string[] = []): void {
+  // The state's copy of this can lag by a microtask.
+  let quarantineKeys: string[] = [];
+
+  function listWrites(data: AppData): KeyWrite[] {
     const previous = api.getState();
     if (previous.loadStatus !== 'ready') {
       throw new Error(`Cannot write while loadStatus is "${previous.loadStatus}"`);
     }
-    writeQueue.enqueue([...diffData(previous, data), ...removedKeys.map(createRemoval)]);
+    return diffData(previous, data);
+  }
+
+  function replaceData(data: AppData): void {
+    writeQueue.enqueue(listWrites(data));
     setState({ ...data, ...getTimeDependentState(data) });
+  }
+
+  function resetData(data: AppData): void {
+    // Listing the writes decodes the removed shards, which can add to `quarantineKeys`.
+    const writes = listWrites(data);
+    writeQueue.enqueue([...writes, ...quarantineKeys.map(createRemoval)]);
+    quarantineKeys = [];
+    setState({ ...data, ...getTimeDependentState(data), quarantineKeys });
   }
 
   /** A shard is decoded before it is changed, so the move is queued ahead of any write to `key`. */
   function quarantineShard(key: string, text: string): void {
-    const quarantineKey = getQuarantineKey(key, api.getState().quarantineKeys.length);
+    const quarantineKey = getQuarantineKey(key, quarantineKeys.length);
+    quarantineKeys = [...quarantineKeys, quarantineKey];
     for (const writes of createMoveTransactions(key, quarantineKey, text))
       writeQueue.enqueue(writes);
     // Deferred because React may be rendering. The clone drops figures cached from the summary.
-    queueMicrotask(() =>
-      setState(({ logs, quarantineKeys }) => ({
-        logs: cloneTable(logs),
-        quarantineKeys: [...quarantineKeys, quarantineKey],
-      })),
-    );
+    queueMicrotask(() => setState(({ logs }) => ({ logs: cloneTable(logs), quarantineKeys })));
   }
 
   async function load(): Promise<void> {
@@ -88,7 +106,8 @@ export function createAppStore(storage: KeyValueStorage, clock: Clock): AppStore
       status: 'readFailed' as const,
     }));
     if (result.status !== 'ready') return setState({ loadStatus: result.status });
-    const { data, quarantineKeys } = result;
+    const { data } = result;
+    quarantineKeys = result.quarantineKeys;
     setState({ ...data, ...getTimeDependentState(data), quarantineKeys, loadStatus: 'ready' });
   }
 
@@ -100,6 +119,7 @@ export function createAppStore(storage: KeyValueStorage, clock: Clock): AppStore
     load,
     commit: (change) => replaceData(applyChange(api.getState(), change, clock.now())),
     replaceData,
+    resetData,
     setSession: (session) => setState(session),
     flush: () => writeQueue.flush(),
   };

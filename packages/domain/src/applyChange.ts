@@ -2,15 +2,14 @@ import {
   DOCUMENT_NAMES,
   documentSchemas,
   recordSchemas,
-  type AnyRecord,
   type CollectionName,
   type Documents,
 } from '@tsumoru/schema';
 import { listChangedCollections, type Change } from './change';
 import { writeRows, type AppData } from './data';
 import { listGoalStatusUpdates } from './goals';
-import { isSameVersion, writeVersions } from './merge';
-import { findRows } from './table';
+import { findVersions, isSameVersion, writeVersions } from './merge';
+import { findRow, type Row } from './table';
 
 function applyToCollection(
   data: AppData,
@@ -21,18 +20,16 @@ function applyToCollection(
   const drafts = change.save?.[collection] ?? [];
   const removedIds = change.remove?.[collection] ?? [];
   const editedIds = [...drafts.map((draft) => draft.id), ...removedIds];
-  const previousRecords = findRows<AnyRecord>(data[collection], editedIds);
-  const previousMarkers = findRows(data.deletions, editedIds);
+  const previousVersions = findVersions(data, collection, editedIds);
 
   // The version must increase even when the device clock has moved backwards.
   function getNextVersion(id: string): number {
-    const previous = previousRecords.get(id) ?? previousMarkers.get(id);
-    return Math.max(now, (previous?.updatedAt ?? 0) + 1);
+    return Math.max(now, (previousVersions.get(id)?.updatedAt ?? 0) + 1);
   }
 
   // Saving an unchanged record must not outrank a real edit made on another phone.
   const changedDrafts = drafts.filter((draft) => {
-    const previous = previousRecords.get(draft.id);
+    const previous = previousVersions.get(draft.id);
     return !previous || !isSameVersion(previous, { ...draft, updatedAt: previous.updatedAt });
   });
   const records = [
@@ -42,7 +39,7 @@ function applyToCollection(
   const markers = [
     ...(change.deriveDeletions ?? []).filter((marker) => marker.collection === collection),
     ...removedIds
-      .filter((id) => previousRecords.has(id))
+      .filter((id) => findRow<Row>(data[collection], id))
       .map((id) => ({ id, collection, updatedAt: getNextVersion(id) })),
   ];
 

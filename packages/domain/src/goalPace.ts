@@ -4,34 +4,37 @@ import { getDeadline, listGoalPeriodDays, measureGoal, type GoalTables } from '.
 import { findRow } from './table';
 import { estimateFinishDay } from './textbooks';
 
-interface GoalPace {
-  /** Minutes, pages or chapters needed on each remaining day, including today. Not rounded. */
-  requiredPerDay: number;
-  isOnTrack: boolean;
-}
+/** Only active goals that span several days have a pace: weekly minutes and textbook completion. */
+function countPaceDays(data: GoalTables, goal: Goal, today: Day) {
+  const countDays = (firstDay = today, lastDay = today) => ({
+    elapsed: countDaysBetween(firstDay, today),
+    remaining: Math.max(1, countDaysBetween(today, lastDay) + 1),
+  });
 
-/** Defined for active goals that span several days: weekly minutes and textbook completion. */
-export function getGoalPace(data: GoalTables, goal: Goal, today: Day): GoalPace | undefined {
   if (goal.status !== 'active') return undefined;
-  const { value = 0, target } = measureGoal(data, goal, today);
-
-  function getEvenPace(firstDay: Day, lastDay: Day): GoalPace {
-    const elapsedDayCount = countDaysBetween(firstDay, today);
-    const remainingDayCount = Math.max(1, countDaysBetween(today, lastDay) + 1);
-    return {
-      requiredPerDay: (target - value) / remainingDayCount,
-      isOnTrack: value * (elapsedDayCount + remainingDayCount) >= target * elapsedDayCount,
-    };
-  }
-
   if (goal.type === 'weeklyMinutes') {
     const days = listGoalPeriodDays(goal, today);
-    return getEvenPace(days[0] ?? today, days.at(-1) ?? today);
+    return countDays(days[0], days.at(-1));
   }
+  return findRow(data.textbooks, goal.textbookId) && countDays(goal.startDate, getDeadline(goal));
+}
+
+/** Minutes, pages or chapters needed on each remaining day, including today. Not rounded. */
+export function getRequiredPerDay(data: GoalTables, goal: Goal, today: Day): number | undefined {
+  const days = countPaceDays(data, goal, today);
+  const { value = 0, target } = measureGoal(data, goal, today);
+  return days && (target - value) / days.remaining;
+}
+
+/** For a textbook goal, this reads every log. */
+export function isGoalOnTrack(data: GoalTables, goal: Goal, today: Day): boolean | undefined {
+  const days = countPaceDays(data, goal, today);
+  if (!days) return undefined;
 
   const textbook = findRow(data.textbooks, goal.textbookId);
-  if (!textbook) return undefined;
-  const pace = getEvenPace(goal.startDate, getDeadline(goal));
-  const finishDay = estimateFinishDay(data.logs, textbook, today);
-  return finishDay ? { ...pace, isOnTrack: finishDay <= getDeadline(goal) } : pace;
+  const finishDay = textbook && estimateFinishDay(data.logs, textbook, today);
+  if (finishDay) return finishDay <= getDeadline(goal);
+
+  const { value = 0, target } = measureGoal(data, goal, today);
+  return value * (days.elapsed + days.remaining) >= target * days.elapsed;
 }

@@ -9,7 +9,7 @@ import {
 } from '../../../test/unit/records';
 import { applyChange } from './applyChange';
 import { toLocalDate } from './days';
-import { getGoalPace } from './goalPace';
+import { getRequiredPerDay, isGoalOnTrack } from './goalPace';
 import { findHomeGoal, listGoals } from './goals';
 
 function getStatusOn(day, goalFields, records = {}) {
@@ -19,7 +19,11 @@ function getStatusOn(day, goalFields, records = {}) {
 
 function getPace(goalFields, records) {
   const data = buildData({ goals: [buildGoal(goalFields)], ...records });
-  return getGoalPace(data, listGoals(data)[0], TODAY);
+  const [goal] = listGoals(data);
+  return {
+    requiredPerDay: getRequiredPerDay(data, goal, TODAY),
+    isOnTrack: isGoalOnTrack(data, goal, TODAY),
+  };
 }
 
 const oneHour = { logs: [buildLog({ minutes: 60 })] };
@@ -112,6 +116,23 @@ describe('textbook goal', () => {
   test('spreads the remaining pages over the days through the deadline', () => {
     const textbooks = [buildTextbook({ id: 'book', current: 188, total: 400 })];
     expect(getPace(goal, { textbooks }).requiredPerDay).toBe(212 / 25);
+  });
+
+  test.each([
+    [20, true],
+    [5, false],
+  ])('at %i pages a day, being on track is %s', (pagesPerDay, isOnTrack) => {
+    const textbooks = [buildTextbook({ id: 'book', current: 2 * pagesPerDay, total: 400 })];
+    const logs = ['2027-01-06', TODAY].map((date, index) =>
+      buildLog({
+        id: `log-${index}`,
+        date,
+        textbookId: 'book',
+        pageFrom: index * pagesPerDay + 1,
+        pageTo: (index + 1) * pagesPerDay,
+      }),
+    );
+    expect(getPace(goal, { textbooks, logs }).isOnTrack).toBe(isOnTrack);
   });
 });
 

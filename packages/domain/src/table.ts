@@ -32,12 +32,13 @@ export function getPartition<T>(table: Table<T>, partitionKey: string): Partitio
 }
 
 /** Partitions in descending key order, which for logs is newest month first. */
-export function listPartitionsDescending<T>(table: Table<T>): Partition<T>[] {
-  return Object.keys(table)
-    .sort()
-    .reverse()
-    .map((partitionKey) => getPartition(table, partitionKey));
-}
+export const listPartitionsDescending = memoizeByReference(
+  <T>(table: Table<T>): readonly Partition<T>[] =>
+    Object.keys(table)
+      .sort()
+      .reverse()
+      .map((partitionKey) => getPartition(table, partitionKey)),
+);
 
 export const listPartitionRows = memoizeByReference(<T>(partition: Partition<T>): readonly T[] =>
   ([] as T[]).concat(...partition.map((shard) => shard.rows)),
@@ -66,17 +67,14 @@ export const getIdIndex = memoizeByReference(<T extends Row>(partition: Partitio
   return rowsById;
 });
 
-/** One index per partition. An update rebuilds only those of the partitions that it changed. */
-const listIdIndexes = memoizeByReference(
-  <T extends Row>(table: Table<T>): ReadonlyMap<string, T>[] =>
-    Object.values(table).map(getIdIndex),
-);
-
+/** Searches the newest month first, so finding a recent log decodes no older one. */
 export function findRow<T extends Row>(table: Table<T>, id: string | undefined): T | undefined {
   if (id === undefined) return undefined;
-  return listIdIndexes(table)
-    .find((rowsById) => rowsById.has(id))
-    ?.get(id);
+  for (const partition of listPartitionsDescending(table)) {
+    const row = getIdIndex(partition).get(id);
+    if (row) return row;
+  }
+  return undefined;
 }
 
 export function findRows<T extends Row>(table: Table<T>, ids: Iterable<string>): Map<string, T> {

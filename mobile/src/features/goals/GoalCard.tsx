@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Goal } from '@tsumoru/schema';
 import { useGoalSummary } from '../../components/useGoalSummary';
+import { usePaceBadge } from '../../components/usePaceBadge';
 import { formatShortDay, joinDetails } from '../../i18n/format';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import { useToday } from '../../store/StoreContext';
@@ -14,7 +15,8 @@ export function GoalCard({ goal }: { goal: Goal }) {
   const colors = useColors();
   const navigation = useNavigation();
   const today = useToday();
-  const { title, progressText, remainingText, ratio, color, paceBadge } = useGoalSummary(goal);
+  const { title, progressText, remainingText, ratio, color } = useGoalSummary(goal);
+  const paceBadge = usePaceBadge(goal);
   const details = joinDetails(
     progressText,
     goal.deadline && t('goals.until', { date: formatShortDay(goal.deadline, today) }),

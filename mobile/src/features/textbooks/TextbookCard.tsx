@@ -18,7 +18,7 @@ export function TextbookCard({ textbook }: { textbook: Textbook }) {
   const subject = useSubject(textbook.subjectId);
   const logs = useAppState((state) => state.logs);
   const minutes = getTextbookMinutes(logs, textbook.id);
-  const { goalSummary, paceText } = useTextbookOutlook(textbook);
+  const { goalSummary, paceBadge, paceText } = useTextbookOutlook(textbook);
   const title = formatTextbookTitle(textbook);
 
   return (
@@ -36,13 +36,13 @@ export function TextbookCard({ textbook }: { textbook: Textbook }) {
               <Text variant="caption" tone="muted">
                 {joinDetails(subject.name, minutes > 0 && formatDuration(minutes))}
               </Text>
-              {goalSummary?.paceBadge && <Badge {...goalSummary.paceBadge} />}
+              {paceBadge && <Badge {...paceBadge} />}
             </Row>
           </Column>
         </Row>
         <TextbookProgress
           textbook={textbook}
-          caption={goalSummary?.paceBadge ? goalSummary.remainingText : paceText}
+          caption={goalSummary && paceBadge ? goalSummary.remainingText : paceText}
         />
       </CardButton>
       {/* A sibling of the card: screen readers cannot reach a button inside another button. */}

@@ -33,7 +33,7 @@ export function TextbookSummary({ textbook, logs, onOpenPass }: TextbookSummaryP
   const startTimer = useStartTimer();
   const subject = useSubject(textbook.subjectId);
   const nextPass = useAppState((state) => findNextPass(state, textbook));
-  const { goal, goalSummary, paceText } = useTextbookOutlook(textbook);
+  const { goal, goalSummary, paceBadge, paceText } = useTextbookOutlook(textbook);
   const activity = getTextbookActivity(textbook);
 
   return (
@@ -84,7 +84,7 @@ export function TextbookSummary({ textbook, logs, onOpenPass }: TextbookSummaryP
           <ListRow
             icon={Target}
             title={goalSummary?.remainingText ?? t('textbooks.setDeadline')}
-            subtitle={goalSummary?.paceBadge?.label}
+            subtitle={paceBadge?.label}
             onPress={() =>
               navigation.navigate('GoalForm', { goalId: goal?.id, textbookId: textbook.id })
             }

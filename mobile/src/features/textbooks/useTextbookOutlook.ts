@@ -3,6 +3,7 @@ import { findGoal } from '@tsumoru/domain/goals';
 import { estimateFinishDay } from '@tsumoru/domain/textbooks';
 import type { Textbook } from '@tsumoru/schema';
 import { useGoalSummary } from '../../components/useGoalSummary';
+import { usePaceBadge } from '../../components/usePaceBadge';
 import { formatShortDay } from '../../i18n/format';
 import { useTranslation } from '../../i18n/TranslationProvider';
 import { useStateFields } from '../../store/StoreContext';
@@ -26,5 +27,10 @@ export function useTextbookOutlook(textbook: Textbook) {
       : t(`units.${textbook.unit}.remaining`, { count: textbook.total - textbook.current });
   }
 
-  return { goal, goalSummary: useGoalSummary(goal), paceText: getPaceText() };
+  return {
+    goal,
+    goalSummary: useGoalSummary(goal),
+    paceBadge: usePaceBadge(goal),
+    paceText: getPaceText(),
+  };
 }

@@ -1,5 +1,4 @@
 import { EMPTY_DATA, EMPTY_TABLES } from '@tsumoru/domain/data';
-import { listRows } from '@tsumoru/domain/table';
 import type { Account, AccountService } from '../../services/cloud';
 import type { Services } from '../../services/types';
 import { createLink, updateBackupState } from '../backup/syncSession';
@@ -59,20 +58,16 @@ async function findDeletionEpoch(store: AppStore, { cloud, network }: Services, 
 
 /** Wipes the phone and records the cloud deletion, which the next sync performs first. */
 export async function deleteAllData(store: AppStore, services: Services): Promise<void> {
-  // Decodes every shard first, so that `quarantineKeys` below includes any unreadable one.
-  listRows(store.getState().logs);
-  await store.flush();
-
   const { userId } = store.getState().backup;
   const requests = userId
     ? [{ userId, epoch: await findDeletionEpoch(store, services, userId) }]
     : [];
-  const { backup, plus, quarantineKeys } = store.getState();
+  const { backup, plus } = store.getState();
   const otherRequests = backup.pendingDeletions.filter((request) => request.userId !== userId);
   const keptBackup = { userId: backup.userId, pendingDeletions: [...otherRequests, ...requests] };
 
-  store.replaceData({ ...EMPTY_DATA, plus, backup: keptBackup }, quarantineKeys);
-  store.setSession({ quarantineKeys: [], syncStatus: { type: 'idle' } });
+  store.resetData({ ...EMPTY_DATA, plus, backup: keptBackup });
+  store.setSession({ syncStatus: { type: 'idle' } });
   requestFullSync(store);
   await services.files.deleteCachedFiles();
 }

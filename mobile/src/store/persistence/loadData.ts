@@ -11,7 +11,13 @@ import {
   parseShardKey,
 } from './keys';
 import { getLatestVersion, MIGRATIONS, runMigrations } from './migrations';
-import { applyWrites, journalSchema, replayOperation, type KeyWrite } from './transaction';
+import {
+  applyWrites,
+  createMoveTransactions,
+  journalSchema,
+  replayOperation,
+  type KeyWrite,
+} from './transaction';
 
 type LoadResult =
   { status: 'ready'; data: AppData; quarantineKeys: string[] } | { status: 'newerFormat' };
@@ -27,8 +33,9 @@ async function readValues(storage: KeyValueStorage, keys: string[]): Promise<Sto
 /** Moves an unreadable value to a key that the app never writes again. */
 async function quarantineValue(storage: KeyValueStorage, key: string, text: string): Promise<void> {
   const sequenceNumber = (await storage.getAllKeys()).filter(isQuarantineKey).length;
-  await storage.setItem(getQuarantineKey(key, sequenceNumber), text);
-  await storage.removeMany([key]);
+  for (const writes of createMoveTransactions(key, getQuarantineKey(key, sequenceNumber), text)) {
+    await applyWrites(storage, writes);
+  }
 }
 
 async function replayJournal(storage: KeyValueStorage, journalText: string): Promise<void> {
