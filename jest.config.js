@@ -17,10 +17,7 @@ module.exports = {
       preset: '@react-native/jest-preset',
       resolver: 'react-native-worklets/jest/resolver.js',
       setupFilesAfterEnv: ['<rootDir>/mobile/jest.setup.js'],
-      transform: {
-        '/mobile/.+(?<!\\.test)\\.tsx?$': '<rootDir>/test/unit/inlineRequiresTransformer.js',
-        ...transform,
-      },
+      transform,
       // These libraries publish untranspiled code.
       transformIgnorePatterns: [
         'node_modules/(?!.*(react-native|@react-navigation|@gorhom|gifted-charts|standard-navigation|uuid))',

@@ -4,6 +4,7 @@ import { execFileSync } from 'node:child_process';
 import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { runSmokeTest } from './runSmokeTest.mts';
 
 const PLATFORMS = ['ios', 'android'] as const;
 type Platform = (typeof PLATFORMS)[number];
@@ -78,7 +79,7 @@ function checkBundleSources(sourceMapPath: string): void {
   assert.deepEqual(devSources, [], `The release bundle contains ${devSources.join(', ')}`);
 }
 
-function checkReleaseBundle(platform: Platform, outputDirectory: string): void {
+async function checkReleaseBundle(platform: Platform, outputDirectory: string): Promise<void> {
   const bundlePath = path.join(outputDirectory, `${platform}.bundle`);
   const sourceMapPath = `${bundlePath}.map`;
   const bytecodePath = `${bundlePath}.hbc`;
@@ -102,6 +103,9 @@ function checkReleaseBundle(platform: Platform, outputDirectory: string): void {
   );
   const megabytes = statSync(bytecodePath).size / 1e6;
   console.log(`${platform}: compiled ${megabytes.toFixed(1)} MB of Hermes bytecode`);
+
+  await runSmokeTest(bundlePath);
+  console.log(`${platform}: passed the smoke test`);
 }
 
 const outputDirectory = mkdtempSync(path.join(tmpdir(), 'tsumoru-phone-'));
@@ -109,7 +113,7 @@ try {
   const nativeDependencies = listNativeDependencies();
   checkAutolinking(nativeDependencies);
   checkCodegen(nativeDependencies, outputDirectory);
-  for (const platform of PLATFORMS) checkReleaseBundle(platform, outputDirectory);
+  for (const platform of PLATFORMS) await checkReleaseBundle(platform, outputDirectory);
 } finally {
   rmSync(outputDirectory, { recursive: true });
 }

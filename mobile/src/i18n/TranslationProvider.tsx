@@ -11,6 +11,7 @@ export { useTranslation };
 
 /** react-i18next's hook copies the i18next instance for every component, so it is called once. */
 export function TranslationProvider({ children }: { children: ReactNode }) {
+  // Metro evaluates a module on first use, so a globally registered instance would not exist yet.
   const translation = useI18next('translation', { i18n });
   return <TranslationContext value={translation}>{children}</TranslationContext>;
 }

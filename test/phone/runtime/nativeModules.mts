@@ -1,0 +1,61 @@
+import { randomBytes } from 'node:crypto';
+
+const WINDOW = { x: 0, y: 0, width: 390, height: 844, scale: 1, fontScale: 1 };
+const INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
+const ALLOWED_NOTIFICATIONS = { authorizationStatus: 1, android: { alarm: 1 } };
+
+/** An object that has `members`, and `getFallback(name)` as every other member. */
+export function createStub(members, getFallback) {
+  return new Proxy(members, {
+    get: (target, name) => (name in target ? target[name] : getFallback(name)),
+  });
+}
+
+function withConstants(constants) {
+  return { getConstants: () => constants };
+}
+
+function createAsyncStorageModule(storedValues) {
+  return {
+    legacy_getAllKeys: async () => [...storedValues.keys()],
+    legacy_multiGet: async (keys) => keys.map((key) => [key, storedValues.get(key) ?? null]),
+    legacy_multiSet: async (entries) => entries.forEach((entry) => storedValues.set(...entry)),
+    legacy_multiRemove: async (keys) => keys.forEach((key) => storedValues.delete(key)),
+  };
+}
+
+/** A method that is not listed here resolves to `undefined`, and its name is added to `calls`. */
+export function createNativeModules(storedValues: Map<string, string>, calls: string[]) {
+  const modules = {
+    AppState: withConstants({ initialAppState: 'active' }),
+    Appearance: { getColorScheme: () => 'light' },
+    DeviceInfo: withConstants({ Dimensions: { window: WINDOW, screen: WINDOW } }),
+    NativeMicrotasksCxx: { queueMicrotask },
+    NativePerformanceCxx: { now: () => performance.now() },
+    PlatformConstants: withConstants({ reactNativeVersion: { major: 0, minor: 86, patch: 3 } }),
+    SourceCode: withConstants({ scriptURL: 'file:///main.jsbundle' }),
+    NotifeeApiModule: {
+      getNotificationSettings: async () => ALLOWED_NOTIFICATIONS,
+      getTriggerNotifications: async () => [],
+    },
+    RNAsyncStorage: createAsyncStorageModule(storedValues),
+    RNCSafeAreaContext: withConstants({ initialWindowMetrics: { frame: WINDOW, insets: INSETS } }),
+    RNGetRandomValues: { getRandomBase64: (length) => randomBytes(length).toString('base64') },
+  };
+  const defaultFeatureFlags = createStub({}, () => () => undefined);
+
+  return createStub({ NativeReactNativeFeatureFlagsCxx: defaultFeatureFlags }, (moduleName) =>
+    createStub({ ...withConstants({}), ...modules[moduleName] }, (methodName) => async () => {
+      calls.push(`${moduleName}.${methodName}`);
+    }),
+  );
+}
+
+/** No worklet runs, so every shared value keeps its initial value. */
+export function createReanimatedGlobals() {
+  const getStaticFeatureFlag = (name) => name === 'USE_SYNCHRONIZABLE_FOR_MUTABLES';
+  return {
+    __workletsModuleProxy: createStub({ synchronizableGetBlocking: () => false }, () => () => ({})),
+    __reanimatedModuleProxy: createStub({ getStaticFeatureFlag }, () => () => 0),
+  };
+}
