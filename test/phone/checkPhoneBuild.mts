@@ -4,7 +4,7 @@ import { execFileSync } from 'node:child_process';
 import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { runSmokeTest } from './runSmokeTest.mts';
+import { testCloudServices, testReleaseBundle } from './smokeTests.mjs';
 
 const PLATFORMS = ['ios', 'android'] as const;
 type Platform = (typeof PLATFORMS)[number];
@@ -79,23 +79,28 @@ function checkBundleSources(sourceMapPath: string): void {
   assert.deepEqual(devSources, [], `The release bundle contains ${devSources.join(', ')}`);
 }
 
-async function checkReleaseBundle(platform: Platform, outputDirectory: string): Promise<void> {
-  const bundlePath = path.join(outputDirectory, `${platform}.bundle`);
-  const sourceMapPath = `${bundlePath}.map`;
-  const bytecodePath = `${bundlePath}.hbc`;
-
+/** Also writes the source map to `${bundlePath}.map`. */
+function buildBundle(platform: Platform, entryFile: string, bundlePath: string): void {
   runReactNativeScript('cli.js', [
     'bundle',
     `--platform=${platform}`,
-    '--entry-file=index.js',
+    `--entry-file=${path.join(ROOT_DIRECTORY, entryFile)}`,
+    `--config=${path.join(ROOT_DIRECTORY, path.dirname(entryFile), 'metro.config.js')}`,
     '--dev=false',
     // Gradle and Xcode also give Hermes unminified code.
     '--minify=false',
     '--max-workers=2',
     `--bundle-output=${bundlePath}`,
-    `--sourcemap-output=${sourceMapPath}`,
+    `--sourcemap-output=${bundlePath}.map`,
   ]);
-  checkBundleSources(sourceMapPath);
+}
+
+async function checkReleaseBundle(platform: Platform, outputDirectory: string): Promise<void> {
+  const bundlePath = path.join(outputDirectory, `${platform}.bundle`);
+  const bytecodePath = `${bundlePath}.hbc`;
+
+  buildBundle(platform, 'mobile/index.js', bundlePath);
+  checkBundleSources(`${bundlePath}.map`);
 
   runCommand(
     path.join(MODULES_DIRECTORY, 'hermes-compiler/hermesc', HERMESC_PATHS[process.platform]),
@@ -104,8 +109,15 @@ async function checkReleaseBundle(platform: Platform, outputDirectory: string): 
   const megabytes = statSync(bytecodePath).size / 1e6;
   console.log(`${platform}: compiled ${megabytes.toFixed(1)} MB of Hermes bytecode`);
 
-  await runSmokeTest(bundlePath);
-  console.log(`${platform}: passed the smoke test`);
+  await testReleaseBundle(bundlePath);
+  console.log(`${platform}: the release bundle passed its smoke test`);
+}
+
+async function checkDevBundle(outputDirectory: string): Promise<void> {
+  const bundlePath = path.join(outputDirectory, 'dev.bundle');
+  buildBundle('android', 'dev/phone/index.tsx', bundlePath);
+  await testCloudServices(bundlePath);
+  console.log('android: the dev bundle passed its smoke test on the emulators');
 }
 
 const outputDirectory = mkdtempSync(path.join(tmpdir(), 'tsumoru-phone-'));
@@ -114,6 +126,7 @@ try {
   checkAutolinking(nativeDependencies);
   checkCodegen(nativeDependencies, outputDirectory);
   for (const platform of PLATFORMS) await checkReleaseBundle(platform, outputDirectory);
+  await checkDevBundle(outputDirectory);
 } finally {
   rmSync(outputDirectory, { recursive: true });
 }

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 import vm from 'node:vm';
-import { createNativeModules, createReanimatedGlobals } from './nativeModules.mts';
-import { createViewTree, getViewText } from './viewTree.mts';
+import { createNativeModules, createReanimatedGlobals } from './nativeModules.mjs';
+import { createViewTree, getViewText } from './viewTree.mjs';
 
 const TIMEOUT_MS = 30_000;
 const FRAME_MS = 16;
@@ -25,10 +25,14 @@ function createTimerGlobals() {
 export function launchBundle(bundlePath: string, storedValues: Map<string, string>) {
   const warnings: string[] = [];
   const nativeCalls: string[] = [];
-  const { root, uiManager, tapView, listViews } = createViewTree();
+  const { root, uiManager, tapView, typeIntoView, listViews } = createViewTree();
+  const emitEvent = (name, payload) => globals.__rctDeviceEventEmitter.emit(name, payload);
   const globals = vm.createContext({
     ...createTimerGlobals(),
     ...createReanimatedGlobals(),
+    atob,
+    btoa,
+    TextEncoder,
     HermesInternal: { hasPromise: () => true },
     RN$Bridgeless: true,
     RN$registerCallableModule: () => {},
@@ -36,7 +40,7 @@ export function launchBundle(bundlePath: string, storedValues: Map<string, strin
     RN$LegacyInterop_UIManager_getConstantsForViewManager: () => null,
     __nativeComponentRegistry__hasComponent: () => true,
     nativeFabricUIManager: uiManager,
-    nativeModuleProxy: createNativeModules(storedValues, nativeCalls),
+    nativeModuleProxy: createNativeModules(storedValues, nativeCalls, emitEvent),
     nativeLoggingHook: (message, level) => level >= WARNING_LOG_LEVEL && warnings.push(message),
   });
   vm.runInContext(readFileSync(bundlePath, 'utf8'), globals, { filename: bundlePath });
@@ -62,10 +66,21 @@ export function launchBundle(bundlePath: string, storedValues: Map<string, strin
     );
   }
 
+  function findField(label: string) {
+    return listViews().findLast(
+      ({ type, props }) => type.includes('TextInput') && props.accessibilityLabel === label,
+    );
+  }
+
   return {
     /** Presses the last control whose name starts with each of `names`. */
     async pressControls(...names: string[]) {
       for (const name of names) tapView(await waitFor(`"${name}"`, () => findControl(name)));
+    },
+    async fillFields(valuesByLabel: Record<string, string>) {
+      for (const [label, text] of Object.entries(valuesByLabel)) {
+        typeIntoView(await waitFor(`"${label}"`, () => findField(label)), text);
+      }
     },
     expectText: (text: string) => waitFor(`"${text}"`, () => getViewText(root).includes(text)),
     expectNativeCall: (name: string) => waitFor(name, () => nativeCalls.includes(name)),

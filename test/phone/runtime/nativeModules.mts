@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { createNetworkingModule } from './networkingModule.mjs';
 
 const WINDOW = { x: 0, y: 0, width: 390, height: 844, scale: 1, fontScale: 1 };
 const INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
@@ -17,6 +18,8 @@ function withConstants(constants) {
 
 function createAsyncStorageModule(storedValues) {
   return {
+    // Reads a named database, which only the stand-ins use.
+    getValues: async () => [],
     legacy_getAllKeys: async () => [...storedValues.keys()],
     legacy_multiGet: async (keys) => keys.map((key) => [key, storedValues.get(key) ?? null]),
     legacy_multiSet: async (entries) => entries.forEach((entry) => storedValues.set(...entry)),
@@ -25,26 +28,33 @@ function createAsyncStorageModule(storedValues) {
 }
 
 /** A method that is not listed here resolves to `undefined`, and its name is added to `calls`. */
-export function createNativeModules(storedValues: Map<string, string>, calls: string[]) {
+export function createNativeModules(storedValues: Map<string, string>, calls: string[], emitEvent) {
   const modules = {
     AppState: withConstants({ initialAppState: 'active' }),
     Appearance: { getColorScheme: () => 'light' },
     DeviceInfo: withConstants({ Dimensions: { window: WINDOW, screen: WINDOW } }),
     NativeMicrotasksCxx: { queueMicrotask },
     NativePerformanceCxx: { now: () => performance.now() },
+    Networking: createNetworkingModule(emitEvent),
     PlatformConstants: withConstants({ reactNativeVersion: { major: 0, minor: 86, patch: 3 } }),
-    SourceCode: withConstants({ scriptURL: 'file:///main.jsbundle' }),
+    // The dev entry looks for the emulators on this host.
+    SourceCode: withConstants({ scriptURL: 'http://127.0.0.1/index.bundle' }),
     NotifeeApiModule: {
       getNotificationSettings: async () => ALLOWED_NOTIFICATIONS,
       getTriggerNotifications: async () => [],
     },
     RNAsyncStorage: createAsyncStorageModule(storedValues),
+    RNCNetInfo: { getCurrentState: async () => ({ type: 'wifi', isConnected: true }) },
     RNCSafeAreaContext: withConstants({ initialWindowMetrics: { frame: WINDOW, insets: INSETS } }),
     RNGetRandomValues: { getRandomBase64: (length) => randomBytes(length).toString('base64') },
   };
-  const defaultFeatureFlags = createStub({}, () => () => undefined);
+  const overrides = {
+    // Without this module, `fetch` receives base64 text instead of a blob.
+    BlobModule: null,
+    NativeReactNativeFeatureFlagsCxx: createStub({}, () => () => undefined),
+  };
 
-  return createStub({ NativeReactNativeFeatureFlagsCxx: defaultFeatureFlags }, (moduleName) =>
+  return createStub(overrides, (moduleName) =>
     createStub({ ...withConstants({}), ...modules[moduleName] }, (methodName) => async () => {
       calls.push(`${moduleName}.${methodName}`);
     }),

@@ -1,4 +1,4 @@
-import { createStub } from './nativeModules.mts';
+import { createStub } from './nativeModules.mjs';
 
 function listDescendants(view) {
   return view.children.flatMap((child) => [child, ...listDescendants(child)]);
@@ -48,5 +48,9 @@ export function createViewTree() {
     dispatchEvent(fiber, 'topTouchEnd', { ...touch, touches: [], changedTouches: [touch] });
   }
 
-  return { root, uiManager, tapView, listViews: () => listDescendants(root) };
+  function typeIntoView({ tag, fiber }, text: string) {
+    dispatchEvent(fiber, 'topChange', { target: tag, text, eventCount: 1 });
+  }
+
+  return { root, uiManager, tapView, typeIntoView, listViews: () => listDescendants(root) };
 }

@@ -1,3 +1,5 @@
+// React Native's `URL` accepts any text, so the Functions SDK would take the region for a domain.
+import 'react-native-url-polyfill/auto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { FirebaseOptions } from 'firebase/app';
 import {
