@@ -2,7 +2,7 @@ import type { Day, Draft, PlanItem } from '@tsumoru/schema';
 import { createDerivedDeletion, type Change } from './change';
 import { groupBy, memoizeByReference } from './collections';
 import { REPEAT_RULES_PARTITION, type Tables } from './data';
-import { addDays, countDaysBetween, getWeekday, getWeekStart, listDays } from './days';
+import { addDays, countDaysBetween, getMonth, getWeekday, getWeekStart, listDays } from './days';
 import { derivePlanItemId, getPlanDetails } from './plans';
 import { findRow, getPartition, listPartitionRows, type Partition, type Table } from './table';
 
@@ -65,18 +65,16 @@ export function generateOccurrences(
   const expected = listScheduleDays(rule, fromDay, today)
     .filter((day) => occursOn(rule, day))
     .map((day) => createOccurrence(rule, day));
-  const existing = listRuleItems(data.plans, rule.id);
-  const currentIds = new Set(existing.filter((item) => !isStale(item, rule)).map(({ id }) => id));
-  const obsolete = existing.filter(
-    (item) =>
-      item.date >= getLaterDay(rule.date, fromDay) &&
-      isStale(item, rule) &&
-      !occursOn(rule, item.date),
+  const missingOrStale = expected.filter(({ id }) => {
+    if (findRow(data.deletions, id)) return false;
+    const existing = findRow(data.plans, id);
+    return !existing || isStale(existing, rule);
+  });
+  const obsolete = listRuleItems(data.plans, rule.id, getLaterDay(rule.date, fromDay)).filter(
+    (item) => isStale(item, rule) && !occursOn(rule, item.date),
   );
   return {
-    derive: {
-      plans: expected.filter(({ id }) => !currentIds.has(id) && !findRow(data.deletions, id)),
-    },
+    derive: { plans: missingOrStale },
     deriveDeletions: obsolete.map((item) => createDerivedDeletion('plans', item)),
   };
 }
@@ -85,14 +83,18 @@ const groupItemsByRule = memoizeByReference((partition: Partition<PlanItem>) =>
   groupBy(listPartitionRows(partition), (item) => item.ruleId),
 );
 
-function listRuleItems(plans: Table<PlanItem>, ruleId: string): PlanItem[] {
-  return Object.values(plans).flatMap((partition) => groupItemsByRule(partition).get(ruleId) ?? []);
+/** Skips the months before `fromDay`, so launch does not decode them. */
+function listRuleItems(plans: Table<PlanItem>, ruleId: string, fromDay: Day): PlanItem[] {
+  return Object.entries(plans)
+    .filter(([month]) => month >= getMonth(fromDay))
+    .flatMap(([, partition]) => groupItemsByRule(partition).get(ruleId) ?? [])
+    .filter((item) => item.date >= fromDay);
 }
 
 /** The other open items of `rule` from the date of `item` on. Done items are never rewritten. */
 function listLaterItems(plans: Table<PlanItem>, rule: PlanItem, item: PlanItem): PlanItem[] {
-  return listRuleItems(plans, rule.id).filter(
-    (other) => other.id !== item.id && other.date >= item.date && !other.done,
+  return listRuleItems(plans, rule.id, item.date).filter(
+    (other) => other.id !== item.id && !other.done,
   );
 }
 
@@ -177,11 +179,10 @@ export function editThisAndLater(plans: Table<PlanItem>, edit: SeriesEdit, today
   const items = [edited, ...laterItems.map((item) => ({ ...item, ...details }))];
 
   // Saved as edits, to outrank the markers left when the same weekday was dropped earlier.
-  const existingIds = new Set(listRuleItems(plans, rule.id).map(({ id }) => id));
   const addedItems = listScheduleDays(editedRule, today, today)
     .filter((day) => occursOn(editedRule, day) && !occursOn(rule, day))
     .map((day) => createOccurrence(editedRule, day))
-    .filter(({ id }) => !existingIds.has(id));
+    .filter(({ id }) => !findRow(plans, id));
 
   return {
     save: { plans: [editedRule, ...addedItems, ...items.filter((item) => !isDropped(item))] },
