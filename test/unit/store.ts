@@ -6,7 +6,7 @@ import { diffData } from '../../mobile/src/store/persistence/transaction';
 import { createMemoryStorage } from './memoryStorage';
 import { buildData, NOW } from './records';
 
-/** Launch detects the first. The second is detected when its rows are first read. */
+/** Computing the streak detects the first. The second is detected when its rows are read. */
 export const CORRUPT_SHARD_TEXTS = {
   'without a summary': '[{"id":',
   'with a valid summary': '{"daysOfMonth":[7],"planItemMinutes":[]}\n[{"id":',

@@ -7,7 +7,7 @@ export interface Row {
 
 /** The unit of storage: one shard is one stored value. */
 export interface Shard<T> {
-  /** Stored logs are decoded when this is first read. */
+  /** A stored shard is decoded when this is first read. */
   readonly rows: readonly T[];
   /** Present only on stored logs that have not been decoded yet. */
   readonly storedSummary?: LogSummary;
@@ -67,7 +67,7 @@ export const getIdIndex = memoizeByReference(<T extends Row>(partition: Partitio
   return rowsById;
 });
 
-/** Searches the newest month first, so finding a recent log decodes no older one. */
+/** Searches the newest month first, so finding a recent row decodes no older one. */
 export function findRow<T extends Row>(table: Table<T>, id: string | undefined): T | undefined {
   if (id === undefined) return undefined;
   for (const partition of listPartitionsDescending(table)) {

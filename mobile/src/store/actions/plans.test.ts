@@ -1,9 +1,10 @@
-import { addDays, DAY_MS, getWeekday, listWeekDays } from '@tsumoru/domain/days';
+import { addDays, DAY_MS, getWeekday, listWeekDays, SECOND_MS } from '@tsumoru/domain/days';
 import { listDayPlanItems } from '@tsumoru/domain/plans';
 import { listRepeatRules } from '@tsumoru/domain/repeats';
+import { listRows } from '@tsumoru/domain/table';
 import fc from 'fast-check';
 import { buildPlanItem } from '../../../../test/unit/records';
-import { createTestStore } from '../../../../test/unit/store';
+import { createTestStore, launchStore } from '../../../../test/unit/store';
 import {
   copyLastWeek,
   createRepeatRule,
@@ -20,7 +21,7 @@ import { checkEntitlement } from './plus';
 const MONDAY = '2027-01-11';
 const NEXT_MONDAY = '2027-01-18';
 
-let store, clock;
+let storage, store, clock;
 
 const listWeekItems = (day) =>
   listWeekDays(day).flatMap((weekDay) => listDayPlanItems(store.getState().plans, weekDay));
@@ -34,7 +35,7 @@ async function openAppAfter(dayCount, plan = 'plusLifetime') {
 }
 
 async function createPlusStore() {
-  ({ store, clock } = await createTestStore(
+  ({ storage, store, clock } = await createTestStore(
     {},
     { backup: { userId: 'user', pendingDeletions: [] } },
   ));
@@ -66,6 +67,53 @@ describe('a Monday, Wednesday, Friday rule', () => {
       }),
       { numRuns: 40 },
     ));
+
+  test('is extended without changing an existing item, after any edits', () => {
+    const edits = {
+      move: (item, { dayCount }) => movePlanItem(store, item.id, addDays(item.date, dayCount)),
+      toggle: (item) => togglePlanItem(store, item),
+      deleteSeries: (item) => deleteSeries(store, getRule(), item),
+      editSeries: (original, { weekdays, plannedMinutes }) =>
+        editSeries(store, {
+          rule: getRule(),
+          original,
+          edited: { ...original, plannedMinutes },
+          weekdays,
+        }),
+    };
+    const stepArbitrary = fc.record({
+      editName: fc.constantFrom(...Object.keys(edits)),
+      itemIndex: fc.nat(5),
+      dayCount: fc.integer({ min: -3, max: 9 }),
+      weekdays: fc.subarray([1, 2, 5]),
+      plannedMinutes: fc.integer({ min: 5, max: 90 }),
+    });
+    const listItems = () =>
+      listRows(store.getState().plans).map(({ createdAt, updatedAt, ...item }) => item);
+
+    return fc.assert(
+      fc.asyncProperty(fc.array(stepArbitrary, { maxLength: 8 }), async (steps) => {
+        await createRule();
+        for (const step of steps) {
+          clock.advanceBy(SECOND_MS);
+          const item = [MONDAY, NEXT_MONDAY].flatMap(listWeekItems)[step.itemIndex];
+          if (item?.ruleId) edits[step.editName](item, step);
+          const editedItems = listItems();
+          extendRepeatRules(store);
+          expect(listItems()).toEqual(expect.arrayContaining(editedItems));
+        }
+      }),
+    );
+  });
+
+  test('is checked at launch without decoding past months', async () => {
+    await openAppAfter(60);
+    await store.flush();
+    const parseJson = jest.spyOn(JSON, 'parse');
+    extendRepeatRules(await launchStore(storage, clock));
+    expect(parseJson).not.toHaveBeenCalledWith(expect.stringContaining(NEXT_MONDAY));
+    parseJson.mockRestore();
+  });
 
   test('commits nothing when its items already exist', () => {
     const listener = jest.fn();
@@ -131,6 +179,12 @@ describe('a Monday, Wednesday, Friday rule', () => {
     editFrom(MONDAY, [1]);
     editFrom(MONDAY, [1, 3, 5]);
     expect(listWeekdays(NEXT_MONDAY)).toEqual([1, 3, 5]);
+  });
+
+  test('a moved item that ends the series keeps its edits', () => {
+    movePlanItem(store, listWeekItems(MONDAY)[0].id, '2027-01-12');
+    editFrom('2027-01-12', [], { plannedMinutes: 45 });
+    expect(listWeekItems(MONDAY)).toMatchObject([{ date: '2027-01-12', plannedMinutes: 45 }]);
   });
 
   test('deleting "This and later" ends the series', async () => {

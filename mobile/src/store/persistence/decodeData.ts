@@ -1,16 +1,16 @@
 import { EMPTY_DATA, type AppData, type TableName } from '@tsumoru/domain/data';
 import { EMPTY_SHARD, type Row, type Shard } from '@tsumoru/domain/table';
 import type { DocumentName } from '@tsumoru/schema';
-import { decodeDocument, decodeLogSummary, decodeRows } from './codec';
+import { decodeDocument } from './codec';
 import { parseDocumentKey, parseShardKey } from './keys';
 import { createLazyShard } from './lazyShard';
 
 export type StoredValues = Map<string, string>;
 
-/** Called when a lazily decoded shard is invalid, which can be in the middle of a render. */
+/** Called when a shard turns out to be invalid, which can be in the middle of a render. */
 export type UnreadableShardListener = (key: string, text: string) => void;
 
-/** `unreadable` holds the invalid values among those that were decoded at once. */
+/** `unreadable` holds the invalid documents. Shards are decoded later, on first use. */
 export function decodeData(
   values: StoredValues,
   onUnreadableShard: UnreadableShardListener,
@@ -19,21 +19,14 @@ export function decodeData(
   const documents: Partial<Record<DocumentName, unknown>> = {};
   const unreadable: StoredValues = new Map();
 
-  function createShard(tableName: TableName, key: string, text: string): Shard<Row> | undefined {
-    const summary = tableName === 'logs' ? decodeLogSummary(text) : undefined;
-    if (summary) return createLazyShard(text, summary, onUnreadableShard.bind(null, key));
-    const rows = decodeRows(tableName, text);
-    return rows && { rows };
-  }
-
   for (const [key, text] of values) {
     const documentName = parseDocumentKey(key);
     const address = parseShardKey(key);
     const document = documentName && decodeDocument(documentName, text);
-    const shard = address && createShard(address.tableName, key, text);
     if (documentName && document !== undefined) {
       documents[documentName] = document;
-    } else if (address && shard) {
+    } else if (address) {
+      const shard = createLazyShard(address.tableName, text, onUnreadableShard.bind(null, key));
       const table = (tables[address.tableName] ??= {});
       const shards = (table[address.partitionKey] ??= []);
       // An empty shard has no key, which leaves gaps between the stored indexes.

@@ -1,20 +1,21 @@
+import type { TableName } from '@tsumoru/domain/data';
 import type { Row, Shard } from '@tsumoru/domain/table';
-import type { LogSummary } from '@tsumoru/schema';
-import { decodeRows } from './codec';
+import { decodeLogSummary, decodeRows } from './codec';
 
-/** A shard of logs that decodes `text` when `rows` is first read. If that fails, it is empty. */
+/** A shard that decodes `text` when `rows` is first read. If that fails, it is empty. */
 export function createLazyShard(
+  tableName: TableName,
   text: string,
-  summary: LogSummary,
   onUnreadable: (text: string) => void,
 ): Shard<Row> {
+  const summary = tableName === 'logs' ? decodeLogSummary(text) : undefined;
   // Cleared after decoding, so the text can be garbage-collected.
   let pendingText: string | undefined = text;
   let rows: Row[] = [];
 
   function decodePendingText(): void {
     if (pendingText === undefined) return;
-    const decodedRows = decodeRows('logs', pendingText);
+    const decodedRows = decodeRows(tableName, pendingText);
     if (decodedRows) rows = decodedRows;
     else onUnreadable(pendingText);
     pendingText = undefined;

@@ -1,8 +1,9 @@
 import { listRows } from '@tsumoru/domain/table';
 import { buildLog, buildTextbook } from '../../../../test/unit/records';
 import { createTestStore, launchStore } from '../../../../test/unit/store';
+import { preloadPartitions } from '../../providers/preloadPartitions';
 import { commitLog } from '../actions/logs';
-import { FORMAT_VERSION_KEY, JOURNAL_KEY } from './keys';
+import { FORMAT_VERSION_KEY, getOriginalKey, JOURNAL_KEY } from './keys';
 
 const JANUARY_KEY = 'tsumoru:logs:2027-01:0';
 const listLogIds = (store) =>
@@ -79,10 +80,25 @@ describe.each([
 
   test('is left in place if it cannot be copied to quarantine', async () => {
     storage.isFull = true;
-    await launchStore(storage);
+    const relaunched = await launchStore(storage);
+    listLogIds(relaunched);
+    await relaunched.flush();
     expect(storage.values.get(JANUARY_KEY)).toBe(corruptText);
   });
 });
+
+test.each(['tsumoru:preferences', 'tsumoru:plans:2025-04:0', 'tsumoru:results:all:0'])(
+  'an unreadable %s is quarantined without any screen reading it',
+  async (key) => {
+    storage.values.set(key, 'not JSON');
+    const relaunched = await launchStore(storage);
+    jest.useFakeTimers();
+    preloadPartitions(relaunched);
+    await jest.runAllTimersAsync();
+    jest.useRealTimers();
+    expect(relaunched.getState().quarantineKeys.map(getOriginalKey)).toEqual([key]);
+  },
+);
 
 test('an unreadable journal does not affect the stored records', async () => {
   storage.values.set(JOURNAL_KEY, '[{"type":');
