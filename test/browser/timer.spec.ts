@@ -27,6 +27,7 @@ test.describe('a Pomodoro run', () => {
 
   test('is not offered for logging under one minute', async ({ app }) => {
     await app.pressButtons('Stop');
+    await expect(app.getText('Less than a minute is not logged')).toBeVisible();
     await expect(app.getControl('Start timer')).toBeVisible();
   });
 

@@ -25,9 +25,9 @@ export function hideToast(toastId: number): void {
   useToastList.setState(({ toasts }) => ({ toasts: toasts.filter(({ id }) => id !== toastId) }));
 }
 
-/** A plain confirmation, which has served its purpose once the student moves on. */
+/** A plain confirmation or notice, which has served its purpose once the student moves on. */
 function isReplaceable({ kind = 'success', action }: Toast): boolean {
-  return kind === 'success' && !action;
+  return (kind === 'success' || kind === 'info') && !action;
 }
 
 /** For screens whose controls a toast from the previous screen would cover. */

@@ -10,7 +10,15 @@ import { useTranslation } from '../../i18n/TranslationProvider';
 import { dispatchTimerEvent } from '../../store/actions/timer';
 import { createId } from '../../store/createId';
 import { useAppStore } from '../../store/StoreContext';
-import { createThemedStyles, Icon, Row, Text, Touchable, type IconComponent } from '../../ui';
+import {
+  createThemedStyles,
+  Icon,
+  Row,
+  showToast,
+  Text,
+  Touchable,
+  type IconComponent,
+} from '../../ui';
 
 interface ControlProps {
   label: string;
@@ -56,6 +64,8 @@ export function TimerControls({ run, onStopped }: { run: TimerRun; onStopped: ()
 
   function stopRun() {
     dispatch({ type: 'stop' });
+    const isTooShortToLog = run.phase === 'work' && store.getState().timer === null;
+    if (isTooShortToLog) showToast({ kind: 'info', message: t('timer.tooShortToLog') });
     onStopped();
   }
 

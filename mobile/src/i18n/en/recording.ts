@@ -99,6 +99,7 @@ export const timer = {
   resume: 'Resume',
   skip: 'Skip',
   stop: 'Stop',
+  tooShortToLog: 'Less than a minute is not logged',
   round: 'Round {{round}} of {{total}}',
   breakAt: 'Break at {{time}}',
   endsAt: 'Ends at {{time}}',

@@ -94,6 +94,7 @@ export const timer = {
   resume: '再開',
   skip: 'スキップ',
   stop: '終了',
+  tooShortToLog: '1分未満は記録されません',
   round: 'セット {{round}} / {{total}}',
   breakAt: '{{time}}から休憩',
   endsAt: '{{time}}まで',
