@@ -1,3 +1,4 @@
+import { typography } from '@tsumoru/theme';
 import { buildLog, buildProfile, TODAY } from '../unit/records';
 import { expect, test } from './fixtures';
 
@@ -42,4 +43,17 @@ test.describe('after a flight from Tokyo to Honolulu, where it is still January 
     await app.pressButtons('History');
     await expect(app.getByTestId(`day-${TODAY}`)).toContainText('30 min');
   });
+});
+
+test.describe('the longest greeting stays on one line beside a three-digit streak', () => {
+  test.use({ startTime: `${TODAY}T14:00:00+09:00` });
+
+  for (const width of [320, 360, 375, 390]) {
+    test(`at ${width} wide`, async ({ app, page }) => {
+      await page.setViewportSize({ width, height: 700 });
+      await page.goto('/?sample=1000');
+      const { height } = await app.getText('Good afternoon').boundingBox();
+      expect(height).toBeLessThanOrEqual(typography.title.lineHeight);
+    });
+  }
 });

@@ -38,11 +38,12 @@ export function ScreenHeader({ title, exit = 'back', action }: ScreenHeaderProps
 
 interface TabHeaderProps {
   title: string;
+  titleVariant?: 'title' | 'heading';
   caption?: string;
   children?: ReactNode;
 }
 
-export function TabHeader({ title, caption, children }: TabHeaderProps) {
+export function TabHeader({ title, titleVariant = 'title', caption, children }: TabHeaderProps) {
   return (
     <Row style={styles.header}>
       <Column fill>
@@ -51,7 +52,7 @@ export function TabHeader({ title, caption, children }: TabHeaderProps) {
             {caption}
           </Text>
         )}
-        <Text role="heading" variant="title">
+        <Text role="heading" variant={titleVariant}>
           {title}
         </Text>
       </Column>

@@ -9,8 +9,10 @@ import { useTranslation } from '../../i18n/TranslationProvider';
 import { useAppState, useLogsValue, useToday } from '../../store/StoreContext';
 import { Badge, IconButton, TabHeader } from '../../ui';
 
-/** Below this window width the full streak label would wrap the greeting. */
-const FULL_STREAK_MIN_WIDTH = 375;
+// Beyond these limits, the greeting would wrap.
+const FULL_TITLE_MIN_WIDTH = 360;
+const FULL_LABEL_MIN_WIDTH = 390;
+const FULL_LABEL_MAX_STREAK = 999;
 
 function getPartOfDay(now: number) {
   const hour = new Date(now).getHours();
@@ -21,21 +23,23 @@ function getPartOfDay(now: number) {
 export function HomeHeader() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isNarrow = useWindowDimensions().width < FULL_STREAK_MIN_WIDTH;
+  const { width } = useWindowDimensions();
   const today = useToday();
   const partOfDay = useAppState((state) => getPartOfDay(state.now));
   const streak = useLogsValue(useCallback((logs) => getStreak(logs, today), [today]));
+  const hasFullLabel = width >= FULL_LABEL_MIN_WIDTH && streak <= FULL_LABEL_MAX_STREAK;
 
   return (
     <TabHeader
       caption={formatDay(today, 'longWeekdayMonthDay')}
       title={t(`home.greeting.${partOfDay}`)}
+      titleVariant={width >= FULL_TITLE_MIN_WIDTH ? 'title' : 'heading'}
     >
       <Badge
         testID="streak"
         icon={Flame}
         tone={streak > 0 ? 'warning' : 'muted'}
-        label={t(isNarrow ? 'home.shortStreak' : 'home.streak', { count: streak })}
+        label={t(hasFullLabel ? 'home.streak' : 'home.shortStreak', { count: streak })}
       />
       <IconButton
         icon={Settings}
