@@ -67,6 +67,13 @@ for (const colorScheme of ['light', 'dark']) {
       expect(await listSeriousViolations(page)).toEqual([]);
     });
 
+    test('account deletion', async ({ app, page }) => {
+      await app.launchWith();
+      await app.createAccount();
+      await app.pressButtons('Delete account');
+      expect(await listSeriousViolations(page)).toEqual([]);
+    });
+
     for (const [routeName, steps] of Object.entries(ROUTES)) {
       test(routeName, async ({ app, page }) => {
         await page.goto('/?sample=100');
