@@ -10,7 +10,14 @@ import type { AppState } from '../store/state';
 import { useStateFields } from '../store/StoreContext';
 import { formatProgress, formatTextbookTitle } from './textbookText';
 
-const GOAL_STATE_FIELDS = ['logs', 'textbooks', 'tests', 'results', 'subjects', 'today'] as const;
+export const GOAL_STATE_FIELDS = [
+  'logs',
+  'textbooks',
+  'tests',
+  'results',
+  'subjects',
+  'today',
+] as const;
 type GoalState = Pick<AppState, (typeof GOAL_STATE_FIELDS)[number]>;
 
 interface GoalTexts {

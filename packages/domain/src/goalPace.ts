@@ -22,8 +22,10 @@ function countPaceDays(data: GoalTables, goal: Goal, today: Day) {
 /** Minutes, pages or chapters needed on each remaining day, including today. Not rounded. */
 export function getRequiredPerDay(data: GoalTables, goal: Goal, today: Day): number | undefined {
   const days = countPaceDays(data, goal, today);
+  if (!days) return undefined;
+
   const { value = 0, target } = measureGoal(data, goal, today);
-  return days && (target - value) / days.remaining;
+  return (target - value) / days.remaining;
 }
 
 /** For a textbook goal, this reads every log. */
