@@ -1,5 +1,7 @@
+import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { EMPTY_DATA } from '@tsumoru/domain/data';
+import { toStorageEntries } from '../unit/store';
 import { launchBundle } from './runtime/launchBundle.mjs';
 
 // These cover what only a phone bundle has: its entry, services, polyfills and module order.
@@ -7,7 +9,7 @@ import { launchBundle } from './runtime/launchBundle.mjs';
 /** Sets the language, which would otherwise follow the computer's locale. */
 function createStoredValues() {
   const preferences = { ...EMPTY_DATA.preferences, language: 'en' };
-  return new Map([['tsumoru:preferences', JSON.stringify(preferences)]]);
+  return new Map(toStorageEntries({ ...EMPTY_DATA, preferences }));
 }
 
 async function completeOnboarding(app): Promise<void> {
@@ -37,8 +39,11 @@ export async function testReleaseBundle(bundlePath: string): Promise<void> {
 
   await app.pressControls('Home', 'Settings', 'Export to CSV');
   await app.expectNativeCall('RNShare.open');
+  await app.pressControls('Back');
+  await app.expectText('Start timer');
+  assert.doesNotMatch(app.getText(), /could not be exported/);
 
-  await app.pressControls('Back', 'Start timer', 'Start');
+  await app.pressControls('Start timer', 'Start');
   await app.expectNativeCall('NotifeeApiModule.createTriggerNotification');
 
   await app.pressControls('Close', 'Settings', '日本語');

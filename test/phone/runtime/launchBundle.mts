@@ -82,6 +82,7 @@ export function launchBundle(bundlePath: string, storedValues: Map<string, strin
         typeIntoView(await waitFor(`"${label}"`, () => findField(label)), text);
       }
     },
+    getText: () => getViewText(root),
     expectText: (text: string) => waitFor(`"${text}"`, () => getViewText(root).includes(text)),
     expectNativeCall: (name: string) => waitFor(name, () => nativeCalls.includes(name)),
   };

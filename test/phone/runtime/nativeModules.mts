@@ -4,6 +4,7 @@ import { createNetworkingModule } from './networkingModule.mjs';
 const WINDOW = { x: 0, y: 0, width: 390, height: 844, scale: 1, fontScale: 1 };
 const INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
 const ALLOWED_NOTIFICATIONS = { authorizationStatus: 1, android: { alarm: 1 } };
+const CALL_RESULTS = { 'RNShare.open': { success: true } };
 
 /** An object that has `members`, and `getFallback(name)` as every other member. */
 export function createStub(members, getFallback) {
@@ -27,7 +28,7 @@ function createAsyncStorageModule(storedValues) {
   };
 }
 
-/** A method that is not listed here resolves to `undefined`, and its name is added to `calls`. */
+/** A method that is not listed here is added to `calls`, and resolves to its `CALL_RESULTS` entry. */
 export function createNativeModules(storedValues: Map<string, string>, calls: string[], emitEvent) {
   const modules = {
     AppState: withConstants({ initialAppState: 'active' }),
@@ -56,7 +57,9 @@ export function createNativeModules(storedValues: Map<string, string>, calls: st
 
   return createStub(overrides, (moduleName) =>
     createStub({ ...withConstants({}), ...modules[moduleName] }, (methodName) => async () => {
-      calls.push(`${moduleName}.${methodName}`);
+      const callName = `${moduleName}.${methodName}`;
+      calls.push(callName);
+      return CALL_RESULTS[callName];
     }),
   );
 }
