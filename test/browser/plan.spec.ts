@@ -1,4 +1,4 @@
-import { buildPlanItem, buildTextbook, TODAY } from '../unit/records';
+import { buildLog, buildPlanItem, buildTextbook, TODAY } from '../unit/records';
 import { expect, test } from './fixtures';
 
 const plans = [
@@ -17,6 +17,15 @@ async function holdItem(app, name) {
   await app.page.mouse.down();
   await app.page.clock.runFor(300);
 }
+
+test('Home lists the plan items and logs that do not fit on the screen', async ({ app, page }) => {
+  await app.launchWith({
+    plans: Array.from({ length: 8 }, () => buildPlanItem()),
+    logs: [buildLog({ content: 'Vectors' })],
+  });
+  await expect(page.getByRole('checkbox')).toHaveCount(8);
+  await expect(app.getText('Vectors')).toBeVisible();
+});
 
 test.describe('a free student', () => {
   test.beforeEach(({ app }) => app.launchWith({ plans, textbooks: [buildTextbook()] }));

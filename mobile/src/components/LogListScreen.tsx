@@ -54,10 +54,12 @@ interface LogListScreenProps {
   intro?: ReactElement;
   emptyState: ReactElement;
   footer?: ReactElement;
+  /** The number of day headers and logs that fit on the screen below `intro`. */
+  initialNumToRender?: number;
 }
 
 /** Lists `logs` by day, newest first, with a total for each day. */
-export function LogListScreen({ logs, header, intro, emptyState, footer }: LogListScreenProps) {
+export function LogListScreen({ logs, emptyState, footer, ...screenProps }: LogListScreenProps) {
   const [dayCount, setDayCount] = useState(DAYS_PER_PAGE);
   const days = useMemo(
     () => [...groupBy(logs, (log) => log.date)].sort(([left], [right]) => compareText(right, left)),
@@ -71,8 +73,7 @@ export function LogListScreen({ logs, header, intro, emptyState, footer }: LogLi
 
   return (
     <ListScreen
-      header={header}
-      intro={intro}
+      {...screenProps}
       data={items}
       renderItem={renderItem}
       onEndReached={showNextPage}

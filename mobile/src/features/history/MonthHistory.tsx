@@ -53,6 +53,7 @@ export function MonthHistory({ subjectId, onSelectSubject, onToggleSearch }: His
     <LogListScreen
       key={listKey}
       logs={shownLogs}
+      initialNumToRender={6}
       header={
         <ScreenHeader
           title={t('history.title')}

@@ -7,8 +7,7 @@ import { HomeHeader } from './HomeHeader';
 import { QuarantineBanner } from './QuarantineBanner';
 import { Shortcuts } from './Shortcuts';
 import { TodayCard } from './TodayCard';
-import { TodayLogs } from './TodayLogs';
-import { TodayPlan } from './TodayPlan';
+import { TodayLists } from './TodayLists';
 import { UploadIndicator } from './UploadIndicator';
 
 export function HomeScreen() {
@@ -20,8 +19,7 @@ export function HomeScreen() {
       <BackupNotice />
       <ExamCountdown />
       <Shortcuts />
-      <TodayPlan />
-      <TodayLogs />
+      <TodayLists />
       <AdSlot />
       <UploadIndicator />
     </Screen>

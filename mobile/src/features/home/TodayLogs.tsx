@@ -11,7 +11,11 @@ import { Button, ListCard, ListRow, SectionHeader } from '../../ui';
 
 const MAX_ROW_COUNT = 5;
 
-const LogList = memo(function LogList({ logs, today }: Pick<AppState, 'logs' | 'today'>) {
+interface LogListProps extends Pick<AppState, 'logs' | 'today'> {
+  rowLimit: number;
+}
+
+const LogList = memo(function LogList({ logs, today, rowLimit }: LogListProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const todayLogs = [...listDayLogs(logs, today)].sort(compareLogsNewestFirst);
@@ -36,7 +40,7 @@ const LogList = memo(function LogList({ logs, today }: Pick<AppState, 'logs' | '
     <>
       <SectionHeader title={t('home.loggedToday')} />
       <ListCard>
-        {todayLogs.slice(0, MAX_ROW_COUNT).map((log) => (
+        {todayLogs.slice(0, Math.min(rowLimit, MAX_ROW_COUNT)).map((log) => (
           <LogRow key={log.id} log={log} hasPlayButton />
         ))}
         {todayLogs.length > MAX_ROW_COUNT && (
@@ -51,7 +55,8 @@ const LogList = memo(function LogList({ logs, today }: Pick<AppState, 'logs' | '
   );
 });
 
-export function TodayLogs() {
+export function TodayLogs({ rowLimit }: { rowLimit: number }) {
   // Rendering a new row must not delay closing the form, which uncovers this list last.
-  return <LogList {...useDeferredValue(useStateFields('logs', 'today'))} />;
+  const { logs, today } = useDeferredValue(useStateFields('logs', 'today'));
+  return <LogList logs={logs} today={today} rowLimit={rowLimit} />;
 }

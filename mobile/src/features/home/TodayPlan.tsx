@@ -1,15 +1,15 @@
-import { listDayPlanItems } from '@tsumoru/domain/plans';
+import type { PlanItem } from '@tsumoru/schema';
 import { PlanItemRow } from '../../components/PlanItemRow';
 import { useTranslation } from '../../i18n/TranslationProvider';
-import { useStateFields } from '../../store/StoreContext';
 import { ListCard, SectionHeader, Text } from '../../ui';
 
-export function TodayPlan() {
-  const { t } = useTranslation();
-  const { plans, today } = useStateFields('plans', 'today');
-  const items = listDayPlanItems(plans, today);
-  if (items.length === 0) return null;
+interface TodayPlanProps {
+  items: readonly PlanItem[];
+  rowLimit: number;
+}
 
+export function TodayPlan({ items, rowLimit }: TodayPlanProps) {
+  const { t } = useTranslation();
   const doneCount = items.filter((item) => item.done).length;
   return (
     <>
@@ -19,7 +19,7 @@ export function TodayPlan() {
         </Text>
       </SectionHeader>
       <ListCard>
-        {items.map((item) => (
+        {items.slice(0, rowLimit).map((item) => (
           <PlanItemRow key={item.id} item={item} />
         ))}
       </ListCard>
