@@ -45,23 +45,24 @@ export function ActivityRow({
 }: ActivityRowProps) {
   const { subject, title, subtitle } = useActivityDisplay(activity);
   const secondLine = joinDetails(title !== subject.name && subject.name, details || subtitle);
+  const titleText = (
+    <Text variant="bodyMedium" numberOfLines={2}>
+      {title}
+    </Text>
+  );
+  const secondLineText = (
+    <Text variant="caption" tone="muted" fill numberOfLines={2}>
+      {secondLine}
+    </Text>
+  );
   const content = (
     <>
       <Column fill>
+        {secondLine !== '' && titleText}
         <Row gap="xs">
-          {secondLine === '' && <SubjectDot color={subject.color} />}
-          <Text variant="bodyMedium" numberOfLines={2}>
-            {title}
-          </Text>
+          <SubjectDot color={subject.color} />
+          {secondLine === '' ? titleText : secondLineText}
         </Row>
-        {secondLine !== '' && (
-          <Row gap="xs">
-            <SubjectDot color={subject.color} />
-            <Text variant="caption" tone="muted" fill numberOfLines={2}>
-              {secondLine}
-            </Text>
-          </Row>
-        )}
         {note !== undefined && (
           <Text variant="caption" tone="muted" numberOfLines={1}>
             {note}

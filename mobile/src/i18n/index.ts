@@ -29,6 +29,8 @@ void i18n.init({
   lng: 'en',
   fallbackLng: 'en',
   initAsync: false,
+  // The default, but unless it is set, every lookup tests whether its key is a sentence.
+  keySeparator: '.',
   // Strings are rendered as native text, never as HTML.
   interpolation: { escapeValue: false },
 });

@@ -63,15 +63,14 @@ export function WeekBars() {
   const { t } = useTranslation();
   const styles = useStyles();
   const { logs, today } = useStateFields('logs', 'today');
-  const days = listWeekDays(today);
-  const getMinutes = (day: Day) => getDayMinutes(logs, day);
-  const scaleMinutes = Math.max(MIN_SCALE_MINUTES, ...days.map(getMinutes));
-  const total = formatDuration(sumBy(days, getMinutes));
+  const days = listWeekDays(today).map((day) => ({ day, minutes: getDayMinutes(logs, day) }));
+  const scaleMinutes = Math.max(MIN_SCALE_MINUTES, ...days.map(({ minutes }) => minutes));
+  const total = formatDuration(sumBy(days, ({ minutes }) => minutes));
 
   return (
     <View accessible role="img" aria-label={t('home.weekSummary', { total })} style={styles.chart}>
-      {days.map((day) => (
-        <DayBar key={day} day={day} heightRatio={getMinutes(day) / scaleMinutes} />
+      {days.map(({ day, minutes }) => (
+        <DayBar key={day} day={day} heightRatio={minutes / scaleMinutes} />
       ))}
     </View>
   );
