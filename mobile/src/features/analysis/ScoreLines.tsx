@@ -1,15 +1,17 @@
 import type { Axis } from '@tsumoru/domain/axis';
+import { groupBy } from '@tsumoru/domain/collections';
 import type { ScorePoint } from '@tsumoru/domain/scoreTrends';
 import { useState } from 'react';
 import { LineChart, type DataSet } from 'react-native-gifted-charts';
 import { formatDay, joinDetails } from '../../i18n/format';
 import { Column, Text, useColors } from '../../ui';
 import { ChartFrame } from './ChartFrame';
+import { chooseLabelSide, type Plot, type Point } from './labelPlacement';
 import { PLOT_HEIGHT, useChartLayout } from './useChartLayout';
 
 const POINT_RADIUS = 4.5;
 const VALUE_FONT_SIZE = 11;
-const VALUE_LABEL_HEIGHT = 20;
+const VALUE_SHIFTS = { above: -7, below: 20 };
 /** The average glyph width at `VALUE_FONT_SIZE`, used to centre a value over its point. */
 const VALUE_GLYPH_WIDTH = 5.8;
 
@@ -27,21 +29,25 @@ export function ScoreLines({ points, target, axis, getColor, formatValue }: Scor
   const [selectedId, setSelectedId] = useState<string>();
   const selected = points.find((point) => point.resultId === selectedId);
 
-  function createDataPoint({ value }: ScorePoint, index: number) {
-    const text = formatValue(value);
-    // A label goes below its point if the top of the chart or a line would cross it.
-    const labelTop = value + ((axis.max - axis.min) * VALUE_LABEL_HEIGHT) / PLOT_HEIGHT;
-    const isObstructed =
-      labelTop > axis.max || (target !== undefined && target > value && target < labelTop);
-    const isValley = [points[index - 1], points[index + 1]].every(
-      (neighbor) => neighbor && neighbor.value > value,
-    );
-    const hasSpaceBelow = value - axis.min > labelTop - value;
+  const getY = (value: number) => ((value - axis.min) * PLOT_HEIGHT) / (axis.max - axis.min);
+  const getPosition = (point: ScorePoint): Point => ({
+    x: (points.indexOf(point) + 0.5) * columnWidth,
+    y: getY(point.value),
+  });
+  const pointsBySeries = groupBy(points, (point) => point.seriesKey);
+  const seriesLines = [...pointsBySeries.values()].map((series) => series.map(getPosition));
+  const targetLine =
+    target === undefined ? [] : [0, plotWidth].map((x) => ({ x, y: getY(target) }));
+  const plot: Plot = { height: PLOT_HEIGHT, lines: [...seriesLines, targetLine] };
+
+  function createDataPoint(point: ScorePoint) {
+    const text = formatValue(point.value);
+    const textWidth = text.length * VALUE_GLYPH_WIDTH;
     return {
-      value: value - axis.min,
+      value: point.value - axis.min,
       dataPointText: text,
-      textShiftX: POINT_RADIUS - (text.length * VALUE_GLYPH_WIDTH) / 2,
-      textShiftY: isObstructed || (isValley && hasSpaceBelow) ? 20 : -7,
+      textShiftX: POINT_RADIUS - textWidth / 2,
+      textShiftY: VALUE_SHIFTS[chooseLabelSide(getPosition(point), textWidth, plot)],
     };
   }
 
@@ -49,8 +55,8 @@ export function ScoreLines({ points, target, axis, getColor, formatValue }: Scor
   function createSeries(seriesKey: string): DataSet {
     const isMember = (point: ScorePoint) => point.seriesKey === seriesKey;
     return {
-      data: points.map((point, index) =>
-        isMember(point) ? createDataPoint(point, index) : { hideDataPoint: true },
+      data: points.map((point) =>
+        isMember(point) ? createDataPoint(point) : { hideDataPoint: true },
       ),
       startIndex: points.findIndex(isMember),
       endIndex: points.findLastIndex(isMember),
@@ -78,7 +84,7 @@ export function ScoreLines({ points, target, axis, getColor, formatValue }: Scor
           // The chart caches per-series state at mount, so it is remounted for other series.
           key={points.map((point) => point.seriesKey).join('/')}
           {...chartProps}
-          dataSet={[...new Set(points.map((point) => point.seriesKey))].map(createSeries)}
+          dataSet={[...pointsBySeries.keys()].map(createSeries)}
           extrapolateMissingValues={false}
           spacing={columnWidth}
           initialSpacing={columnWidth / 2}
