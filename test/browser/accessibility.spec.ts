@@ -37,6 +37,14 @@ async function listSeriousViolations(page) {
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.failureSummary} ${node.html}`));
 }
 
+function makeTextFieldsThrow(page) {
+  return page.evaluate(() => {
+    globalThis.HTMLInputElement.prototype.setAttribute = () => {
+      throw new Error('Simulated crash');
+    };
+  });
+}
+
 for (const colorScheme of ['light', 'dark']) {
   test.describe(`axe finds nothing serious in the ${colorScheme} theme`, () => {
     test.use({ colorScheme });
@@ -65,6 +73,18 @@ for (const colorScheme of ['light', 'dark']) {
       await app.writeStorageAndRelaunch({ 'tsumoru:format': '99' });
       await app.getText('Update Tsumoru').waitFor();
       expect(await listSeriousViolations(page)).toEqual([]);
+    });
+
+    test.describe(() => {
+      test.use({ expectedConsoleError: /Simulated crash/ });
+
+      test('crash screen', async ({ app, page }) => {
+        await app.launchWith();
+        await makeTextFieldsThrow(page);
+        await app.pressButtons('Add log');
+        await app.getControl('Go back').waitFor();
+        expect(await listSeriousViolations(page)).toEqual([]);
+      });
     });
 
     test('account deletion', async ({ app, page }) => {
