@@ -44,6 +44,12 @@ test.describe('test form', () => {
     await expect(app.getText('Standard score 82.3')).toBeVisible();
   });
 
+  test('a test without raw scores is listed with its standard scores', async ({ app }) => {
+    await app.fillFields({ 'Math: Standard score': '58.5', 'English: Standard score': '52' });
+    await app.pressButtons('Save');
+    await expect(app.getControl(/^Winter mock/)).toContainText('52.0 – 58.5');
+  });
+
   test('the next test of a type takes the last one’s subjects and max scores', async ({ app }) => {
     await app.toggleCheckboxes('Science');
     await app.fillFields({ 'Math: Max score': '200' });

@@ -52,7 +52,7 @@ export function formatRelativeDay(day: Day, today: Day): string {
 
 export function formatDayRange(firstDay: Day, lastDay: Day): string {
   const isSameMonth = getMonth(firstDay) === getMonth(lastDay);
-  return i18n.t('common.dayRange', {
+  return i18n.t('common.range', {
     first: formatDay(firstDay, 'monthDay'),
     last: formatDay(lastDay, isSameMonth ? 'dayOfMonth' : 'monthDay'),
   });

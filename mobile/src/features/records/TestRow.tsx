@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { getTestTotal, listTestResults, type TestTotal } from '@tsumoru/domain/tests';
+import type { TestResult } from '@tsumoru/schema';
 import { spacing } from '@tsumoru/theme';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,7 +9,7 @@ import { useTranslation } from '../../i18n/TranslationProvider';
 import { useStateFields } from '../../store/StoreContext';
 import { Column, ListCardItem, ListRow, SectionHeader, Text } from '../../ui';
 import type { TestListItem } from './testSections';
-import { describeCoverage, describeTest } from './testText';
+import { describeCoverage, describeStandardScores, describeTest } from './testText';
 
 function TotalSummary({ total }: { total: TestTotal }) {
   return (
@@ -24,6 +25,21 @@ function TotalSummary({ total }: { total: TestTotal }) {
   );
 }
 
+function StandardScoreSummary({ results }: { results: TestResult[] }) {
+  const { t } = useTranslation();
+  const scoresText = describeStandardScores(results);
+  if (!scoresText) return null;
+
+  return (
+    <Column align="end">
+      <Text variant="heading">{scoresText}</Text>
+      <Text variant="caption" tone="muted">
+        {t('tests.field.standardScore')}
+      </Text>
+    </Column>
+  );
+}
+
 export const TestRow = memo(function TestRow({
   test,
   sectionTitle,
@@ -31,7 +47,8 @@ export const TestRow = memo(function TestRow({
 }: TestListItem) {
   useTranslation();
   const navigation = useNavigation();
-  const total = getTestTotal(listTestResults(useStateFields('results'), test.id));
+  const results = listTestResults(useStateFields('results'), test.id);
+  const total = getTestTotal(results);
 
   return (
     <>
@@ -46,7 +63,9 @@ export const TestRow = memo(function TestRow({
           subtitle={describeTest(
             test.type === 'pastPaper' ? { ...test, organizer: undefined } : test,
           )}
-          trailing={total && <TotalSummary total={total} />}
+          trailing={
+            total ? <TotalSummary total={total} /> : <StandardScoreSummary results={results} />
+          }
           onPress={() => navigation.navigate('TestDetail', { testId: test.id })}
         />
       </ListCardItem>

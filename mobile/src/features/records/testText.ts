@@ -1,7 +1,7 @@
 import type { TestTotal } from '@tsumoru/domain/tests';
-import type { Test } from '@tsumoru/schema';
+import type { Test, TestResult } from '@tsumoru/schema';
 import { i18n } from '../../i18n';
-import { formatDay, joinDetails } from '../../i18n/format';
+import { formatDay, formatStandardScore, joinDetails } from '../../i18n/format';
 
 export function describeTest({ date, organizer, paperYear }: Test): string {
   const paper = paperYear !== undefined && i18n.t('tests.paperOfYear', { year: paperYear });
@@ -13,6 +13,15 @@ export function describeCoverage({ scoredCount, resultCount }: TestTotal): strin
   return scoredCount < resultCount
     ? i18n.t('tests.coverage', { scoredCount, resultCount })
     : undefined;
+}
+
+/** A range, because the average of standard scores is not the test's own standard score. */
+export function describeStandardScores(results: TestResult[]): string | undefined {
+  const scores = results.flatMap((result) => result.standardScore ?? []);
+  if (scores.length === 0) return undefined;
+  const first = formatStandardScore(Math.min(...scores));
+  const last = formatStandardScore(Math.max(...scores));
+  return first === last ? first : i18n.t('common.range', { first, last });
 }
 
 export function describeTargetDifference({ targetDifference }: TestTotal): string | undefined {

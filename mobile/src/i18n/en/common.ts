@@ -9,7 +9,7 @@ export const common = {
   date: 'Date',
   dayCount_one: '{{count}} day',
   dayCount_other: '{{count}} days',
-  dayRange: '{{first}} – {{last}}',
+  range: '{{first}} – {{last}}',
   delete: 'Delete',
   discard: 'Discard',
   discardChangesTitle: 'Discard your changes?',

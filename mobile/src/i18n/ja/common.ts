@@ -8,7 +8,7 @@ export const common = {
   continue: '次へ',
   date: '日付',
   dayCount_other: '{{count}}日',
-  dayRange: '{{first}}〜{{last}}',
+  range: '{{first}}〜{{last}}',
   delete: '削除',
   discard: '破棄',
   discardChangesTitle: '入力内容を破棄しますか？',
