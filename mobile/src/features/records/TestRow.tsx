@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { getTestTotal, listTestResults, type TestTotal } from '@tsumoru/domain/tests';
+import { getTestTotal, listTestResults } from '@tsumoru/domain/tests';
 import type { TestResult } from '@tsumoru/schema';
 import { spacing } from '@tsumoru/theme';
 import { memo } from 'react';
@@ -11,30 +11,23 @@ import { Column, ListCardItem, ListRow, SectionHeader, Text } from '../../ui';
 import type { TestListItem } from './testSections';
 import { describeCoverage, describeStandardScores, describeTest } from './testText';
 
-function TotalSummary({ total }: { total: TestTotal }) {
+function ScoreSummary({ results }: { results: TestResult[] }) {
+  const { t } = useTranslation();
+  const total = getTestTotal(results);
+  const figure = total ? total.score : describeStandardScores(results);
+  if (figure === undefined) return null;
+
+  const caption = total
+    ? (describeCoverage(total) ?? formatPercentage(total.percentage))
+    : t('tests.field.standardScore');
   return (
     <Column align="end">
       <Text variant="heading">
-        {total.score}
-        <Text variant="figureUnit" tone="muted">{` / ${total.maxScore}`}</Text>
+        {figure}
+        {total && <Text variant="figureUnit" tone="muted">{` / ${total.maxScore}`}</Text>}
       </Text>
       <Text variant="caption" tone="muted">
-        {describeCoverage(total) ?? formatPercentage(total.percentage)}
-      </Text>
-    </Column>
-  );
-}
-
-function StandardScoreSummary({ results }: { results: TestResult[] }) {
-  const { t } = useTranslation();
-  const scoresText = describeStandardScores(results);
-  if (!scoresText) return null;
-
-  return (
-    <Column align="end">
-      <Text variant="heading">{scoresText}</Text>
-      <Text variant="caption" tone="muted">
-        {t('tests.field.standardScore')}
+        {caption}
       </Text>
     </Column>
   );
@@ -48,7 +41,6 @@ export const TestRow = memo(function TestRow({
   useTranslation();
   const navigation = useNavigation();
   const results = listTestResults(useStateFields('results'), test.id);
-  const total = getTestTotal(results);
 
   return (
     <>
@@ -63,9 +55,7 @@ export const TestRow = memo(function TestRow({
           subtitle={describeTest(
             test.type === 'pastPaper' ? { ...test, organizer: undefined } : test,
           )}
-          trailing={
-            total ? <TotalSummary total={total} /> : <StandardScoreSummary results={results} />
-          }
+          trailing={<ScoreSummary results={results} />}
           onPress={() => navigation.navigate('TestDetail', { testId: test.id })}
         />
       </ListCardItem>
