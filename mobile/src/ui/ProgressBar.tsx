@@ -1,5 +1,5 @@
 import { radii } from '@tsumoru/theme';
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { MotionView, useMotionStyle } from './motion';
 import { createThemedStyles } from './theme';
@@ -35,11 +35,9 @@ const Segment = memo(function Segment({ ratio, color }: SegmentProps) {
 /** Decorative: callers show the same figures as text beside it. */
 export function ProgressBar({ segments, markerRatio, height = 8 }: ProgressBarProps) {
   const styles = useStyles();
-  // A transition starts at the old width, so it can start a frame after the figures change.
-  const deferredSegments = useDeferredValue(segments);
   return (
     <View aria-hidden style={[styles.track, { height }]}>
-      {deferredSegments.map((segment, index) => (
+      {segments.map((segment, index) => (
         <Segment key={index} {...segment} />
       ))}
       {markerRatio !== undefined && (

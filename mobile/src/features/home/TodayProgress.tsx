@@ -1,10 +1,16 @@
 import { splitBySubject } from '@tsumoru/domain/analysis';
 import { findHomeGoal } from '@tsumoru/domain/goals';
 import { listDayLogs, sumMinutes } from '@tsumoru/domain/totals';
+import { useDeferredValue, type ComponentProps } from 'react';
 import { useGoalSummary } from '../../components/useGoalSummary';
 import { useSubjectLookup } from '../../components/useSubjectLookup';
 import { useStateFields } from '../../store/StoreContext';
 import { Column, ProgressBar, Row, Text, useColors } from '../../ui';
+
+/** Its transition starts at the old width, so closing the log form need not wait for it. */
+function DeferredProgressBar(props: ComponentProps<typeof ProgressBar>) {
+  return <ProgressBar {...useDeferredValue(props)} />;
+}
 
 /** The active goal's progress. Without a goal, today's split by subject. */
 export function TodayProgress() {
@@ -28,7 +34,7 @@ export function TodayProgress() {
 
   return (
     <Column gap="sm">
-      <ProgressBar height={10} segments={segments} />
+      <DeferredProgressBar height={10} segments={segments} />
       {summary && (
         <Row testID="home-goal" justify="spaceBetween" gap="xxs" wrap>
           <Text variant="caption" tone="muted">
